@@ -1,0 +1,34 @@
+const ES_MODULE_PACKAGES = "stemmer|double-metaphone";
+const moduleNameMapper = { "^@/(.*)$": "<rootDir>/src/$1" };
+
+/** Screens and device adapters run once under each platform's preset. */
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: "react-native-worklets/jest/resolver",
+    testMatch: ["<rootDir>/{src,dev,test}/**/*.test.tsx", "<rootDir>/src/platform/**/*.test.ts"],
+    setupFilesAfterEnv: ["<rootDir>/test/support/setupNativeLibraries.js"],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(react-native|@react-native|expo|@expo|@shopify/flash-list|@gorhom|standard-navigation|${ES_MODULE_PACKAGES}))`,
+      "/node_modules/react-native-reanimated/plugin/",
+      "/node_modules/@react-native/babel-preset/",
+    ],
+    moduleNameMapper,
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: "node",
+      testMatch: ["<rootDir>/{src,dev,test,scripts}/**/*.test.ts"],
+      testPathIgnorePatterns: ["<rootDir>/src/platform/"],
+      transformIgnorePatterns: [`/node_modules/(?!(expo/virtual|${ES_MODULE_PACKAGES}))`],
+      moduleNameMapper,
+    },
+    createPlatformProject("ios"),
+    createPlatformProject("android"),
+  ],
+};
