@@ -1,0 +1,32 @@
+import { findNewestRecord } from "../records/findNewestRecord";
+import type { FollowUp, Person, Reminder } from "../records/records";
+
+const SINGLE_INSTANCE_KINDS: Reminder["kind"][] = ["birthday", "keepInTouch"];
+
+/** The follow-up decides the text, date and completion, because the two records sync separately. */
+function applyFollowUp(reminder: Reminder, followUps: readonly FollowUp[]): Reminder[] {
+  if (reminder.followUpId === null) return [reminder];
+  const followUp = followUps.find(({ id }) => id === reminder.followUpId);
+  if (!followUp?.dueDate || followUp.done) return [];
+  return [{ ...reminder, title: followUp.text, eventDate: followUp.dueDate, completedOccurrenceDate: null }];
+}
+
+function isSameSubject(reminder: Reminder, other: Reminder): boolean {
+  if (reminder.followUpId !== null) return reminder.followUpId === other.followUpId;
+  return SINGLE_INSTANCE_KINDS.includes(reminder.kind) ? reminder.kind === other.kind : reminder === other;
+}
+
+/** Returns those of one person's reminders that count. Of duplicates made on two devices, that is the newest. */
+export function selectActiveReminders(
+  person: Person,
+  reminders: readonly Reminder[],
+  followUps: readonly FollowUp[],
+): Reminder[] {
+  if (person.remindersPaused) return [];
+  return reminders
+    .filter(
+      (reminder) =>
+        findNewestRecord(reminders.filter((other) => isSameSubject(reminder, other))) === reminder,
+    )
+    .flatMap((reminder) => applyFollowUp(reminder, followUps));
+}
