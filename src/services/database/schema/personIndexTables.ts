@@ -1,0 +1,38 @@
+import { desc } from "drizzle-orm";
+import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
+
+// Derived from the records by `updatePersonIndex`.
+
+export const personIndex = sqliteTable(
+  "person_index",
+  {
+    personId: text().primaryKey(),
+    normalizedName: text().notNull(),
+    normalizedGivenName: text().notNull(),
+    normalizedNickname: text(),
+    /** The time of the newest note, or 0 without notes. */
+    lastInteractionAt: integer().notNull(),
+    lastNoteDate: text(),
+    /** The newest photo. */
+    photoId: text(),
+  },
+  (table) => [
+    index("person_index_by_recency").on(desc(table.lastInteractionAt), table.normalizedName, table.personId),
+    index("person_index_by_name").on(table.normalizedName),
+    index("person_index_by_given_name").on(table.normalizedGivenName),
+    index("person_index_by_nickname").on(table.normalizedNickname),
+  ],
+);
+
+/** `Person.groupIds` as rows. `groupId` can name a deleted group, so readers join `groups`. */
+export const groupMembers = sqliteTable(
+  "group_members",
+  {
+    groupId: text().notNull(),
+    personId: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.groupId, table.personId] }),
+    index("group_members_by_person").on(table.personId),
+  ],
+);

@@ -1,0 +1,30 @@
+import { getMediaFile, getRecordIdOfFile } from "@/domain/records/mediaFiles";
+import type { TypedRecord } from "@/domain/records/records";
+
+import { isOneOf } from "../database/bulkQueries";
+import { deletedIds } from "../database/schema/syncTables";
+import type { ServiceContext } from "../serviceContext";
+
+export async function removeMediaFiles(
+  { fileStore }: ServiceContext,
+  typedRecords: readonly TypedRecord[],
+): Promise<void> {
+  for (const mediaFile of typedRecords.map(getMediaFile)) {
+    if (mediaFile) await fileStore.remove(mediaFile.name);
+  }
+}
+
+/** Removes the local files that remain when the app stops between a deletion's commit and its cleanup. */
+export async function removeMediaFilesOfDeletedIds({ database, fileStore }: ServiceContext): Promise<void> {
+  const fileNames = await fileStore.listNames();
+  const rows = await database.read((db) =>
+    db
+      .select()
+      .from(deletedIds)
+      .where(isOneOf(deletedIds.id, fileNames.map(getRecordIdOfFile))),
+  );
+  const ids = new Set(rows.map(({ id }) => id));
+  for (const fileName of fileNames) {
+    if (ids.has(getRecordIdOfFile(fileName))) await fileStore.remove(fileName);
+  }
+}
