@@ -122,4 +122,9 @@ module.exports = defineConfig([
       "no-restricted-imports": ["error", { patterns: [networkImports, deviceImports, frameworkImports] }],
     },
   },
+  {
+    // The language models load on first use through an inline `require`.
+    files: ["src/services/extraction/createOnDeviceExtractor.ts"],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
 ]);

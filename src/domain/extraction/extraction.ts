@@ -39,4 +39,21 @@ export interface ExtractionInput {
   /** Names and nicknames of the people already stored. */
   knownNames?: readonly string[];
   groupNames?: readonly string[];
+  /** BCP 47 tag of the language that the note was dictated in. Omit it for typed text. */
+  locale?: string;
+}
+
+export function createEmptyExtraction(): Extraction {
+  return {
+    candidateName: null,
+    nickname: null,
+    birthday: null,
+    howWeMet: null,
+    interests: [],
+    facts: [],
+    followUps: [],
+    events: [],
+    groupHint: null,
+    sourceRanges: [],
+  };
 }
