@@ -176,3 +176,9 @@ CREATE TABLE `verified_files` (
 	`size_bytes` integer NOT NULL,
 	`modified_at` integer NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `verified_media_files` (
+	`id` text PRIMARY KEY NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`modified_at` integer NOT NULL
+);
