@@ -61,7 +61,7 @@ export function createFakeAdapters(clock: FakeClock, createMap: MapFactory = () 
     audioPlayer: createFakeAudioPlayer(),
     authenticator: createFakeAuthenticator(),
     clock,
-    cloudStore: createFakeCloudStore(createMap("cloudFiles"), network),
+    cloudStore: createFakeCloudStore(createMap("cloudFiles"), network, clock),
     contactSource: createFakeContactSource(createFakePermission("contacts", statuses)),
     fileStore,
     flagStore: createFakeFlagStore(createMap("flags")),

@@ -1,0 +1,33 @@
+import type { SyncProblem, SyncProgress, SyncStatus } from "@/domain/sync/syncStatus";
+
+import { checkSyncLocation } from "./syncLocation";
+import { readSyncState } from "./syncState";
+import { hasUnverifiedRecords } from "./verifiedFiles";
+import type { ServiceContext } from "../serviceContext";
+
+/** What the engine knows beyond the stored state. */
+export interface SyncActivity {
+  problem: SyncProblem | null;
+  progress: SyncProgress | null;
+  isRetrying: boolean;
+}
+
+export async function readSyncStatus(
+  context: ServiceContext,
+  { problem, progress, isRetrying }: SyncActivity,
+): Promise<SyncStatus> {
+  const locationState = await checkSyncLocation(context);
+  const isOnline = await context.network.isOnline();
+  const { location, lastSyncedAt, isUpToDate, deleteAllRequestedAt } =
+    await context.database.read(readSyncState);
+  const isDeleteAllPending = deleteAllRequestedAt !== null;
+  const details = { location, lastSyncedAt, isOnline, isDeleteAllPending, progress };
+
+  if (locationState === "unavailable") return { ...details, state: "off" };
+  if (locationState === "changed") return { ...details, state: "error", problem: "locationChanged" };
+  if (problem) return { ...details, state: "error", problem };
+
+  const isWaiting =
+    !isUpToDate || isRetrying || progress !== null || (await context.database.read(hasUnverifiedRecords));
+  return { ...details, state: isWaiting ? "syncing" : "synced" };
+}

@@ -1,0 +1,96 @@
+import { millisecondsInMinute, millisecondsInWeek } from "date-fns/constants";
+
+import { type CloudFile, createCloudListing, getCloudFileId } from "@/domain/sync/cloudFiles";
+
+import { createCloudSession } from "./cloudSession";
+import { createPassResult, isPassComplete, type PassResult, recordFailure } from "./passResult";
+import { checkSyncLocation } from "./syncLocation";
+import { removeCloudFilesOfDeletedIds, syncMediaFiles } from "./syncMediaFiles";
+import type { PassOptions, SyncPass } from "./syncPass";
+import { syncRecordFiles } from "./syncRecordFiles";
+import { readSyncState, updateSyncState } from "./syncState";
+import {
+  clearVerifiedFiles,
+  findUnknownIds,
+  findUnverifiedRecordIds,
+  invalidateChangedFiles,
+} from "./verifiedFiles";
+import { verifiedFiles, verifiedMediaFiles } from "../database/schema/syncTables";
+import { writeRecords } from "../records/writeRecords";
+import type { ServiceContext } from "../serviceContext";
+
+/** Modification times can be too coarse to reveal a change, so every file is compared again at this interval. */
+const FULL_COMPARISON_INTERVAL_MS = millisecondsInWeek;
+/** Within this time of "Delete all data", no timestamp from another device's clock can spare a file. */
+const IMMEDIATE_DELETE_ALL_WINDOW_MS = millisecondsInMinute;
+
+/** Extends a pending "Delete all data" to the listed files that this device never downloaded. */
+async function deleteUnknownIds(pass: SyncPass, files: readonly CloudFile[]): Promise<void> {
+  const { context, deleteAllRequestedAt: requestedAt } = pass;
+  if (requestedAt === null) return;
+  const isImmediate = Math.abs(context.clock.now().getTime() - requestedAt) < IMMEDIATE_DELETE_ALL_WINDOW_MS;
+  const ids = files
+    .filter(({ modifiedAt }) => isImmediate || (modifiedAt > 0 && modifiedAt <= requestedAt))
+    .map(getCloudFileId);
+  await writeRecords(
+    context,
+    async (transaction) => transaction.remove(await findUnknownIds(transaction.db, ids)),
+    "syncedRecords",
+  );
+}
+
+function findWaitingRecordIds({ context, listing }: SyncPass): Promise<string[]> {
+  const now = context.clock.now().getTime();
+  return context.database.transaction(async (db) => {
+    const { verifiedFilesClearedAt } = await readSyncState(db);
+    if (Math.abs(now - verifiedFilesClearedAt) >= FULL_COMPARISON_INTERVAL_MS) {
+      await clearVerifiedFiles(db);
+      await updateSyncState(db, { verifiedFilesClearedAt: now });
+    }
+    await invalidateChangedFiles(db, verifiedFiles, listing.recordFilesById);
+    await invalidateChangedFiles(db, verifiedMediaFiles, listing.mediaFilesById);
+    const ids = await findUnverifiedRecordIds(db, [...listing.recordFilesById.keys()]);
+    // Stored now, so that the status is still right when the app is killed during the pass.
+    if (ids.length > 0) await updateSyncState(db, { isUpToDate: false });
+    return ids;
+  });
+}
+
+function recordUploadStates(result: PassResult, files: readonly CloudFile[]): void {
+  for (const { uploadState } of files) {
+    if (uploadState !== "uploaded") result.waitingFileCount++;
+    if (uploadState === "quotaExceeded") result.problem = "cloudFull";
+  }
+}
+
+function storePassResult({ context, result, signal }: SyncPass): Promise<void> {
+  const isUpToDate = isPassComplete(result) && !signal.aborted;
+  const changes = isUpToDate
+    ? { isUpToDate, lastSyncedAt: context.clock.now().getTime(), deleteAllRequestedAt: null }
+    : { isUpToDate };
+  return context.database.transaction((db) => updateSyncState(db, changes));
+}
+
+/** Runs one pass. It never rejects, and returns null when the device is offline or has no accepted location. */
+export async function runSyncPass(context: ServiceContext, options: PassOptions): Promise<PassResult | null> {
+  const result = createPassResult();
+  try {
+    if ((await checkSyncLocation(context)) !== "accepted" || !(await context.network.isOnline())) return null;
+
+    const cloud = createCloudSession(context.cloudStore, options.signal);
+    const files = await cloud.list();
+    const { deleteAllRequestedAt } = await context.database.read(readSyncState);
+    const listing = createCloudListing(files);
+    const pass = { ...options, context, cloud, listing, deleteAllRequestedAt, result };
+
+    recordUploadStates(result, files);
+    await deleteUnknownIds(pass, files);
+    await syncRecordFiles(pass, await findWaitingRecordIds(pass));
+    await removeCloudFilesOfDeletedIds(pass);
+    await syncMediaFiles(pass);
+    await storePassResult(pass);
+  } catch (error) {
+    recordFailure(result, error);
+  }
+  return result;
+}
