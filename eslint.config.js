@@ -115,6 +115,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: { "no-restricted-imports": ["error", { patterns: [networkImports] }] },
   },
+  { files: ["src/platform/logger.ts"], rules: { "no-console": "off" } },
   {
     files: ["src/services/**", "src/domain/**"],
     ignores: TEST_FILES,
