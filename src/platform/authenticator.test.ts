@@ -2,8 +2,8 @@ import * as LocalAuthentication from "expo-local-authentication";
 import * as ScreenCapture from "expo-screen-capture";
 import { Platform } from "react-native";
 
-import { testOnPlatform } from "../../test/support/platformTests";
 import { authenticator } from "./authenticator";
+import { testOnPlatform } from "../../test/support/platformTests";
 
 jest.mock("expo-local-authentication", () => ({
   ...jest.requireActual("expo-local-authentication"),

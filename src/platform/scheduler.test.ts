@@ -1,7 +1,7 @@
 import * as Notifications from "expo-notifications";
 
-import { testOnPlatform } from "../../test/support/platformTests";
 import { createScheduler } from "./scheduler";
+import { testOnPlatform } from "../../test/support/platformTests";
 
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },

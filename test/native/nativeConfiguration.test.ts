@@ -3,8 +3,8 @@ import { AndroidConfig } from "expo/config-plugins";
 import fs from "node:fs";
 import path from "node:path";
 
-import { packages } from "../../package-lock.json";
 import { prebuildProject, PROJECT_ROOT } from "./prebuildProject";
+import { packages } from "../../package-lock.json";
 
 const ICLOUD_CONTAINER = "iCloud.app.afterword.mobile";
 

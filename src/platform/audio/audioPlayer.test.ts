@@ -4,9 +4,9 @@ import { Platform } from "react-native";
 import { createEmitter } from "@/services/emitter";
 import type { AppLifecycleState } from "@/services/interfaces/system";
 
+import { createAudioPlayer } from "./audioPlayer";
 import { NativeEventSource } from "../../../test/support/nativeEventSource";
 import { createFileStore } from "../files/fileStore";
-import { createAudioPlayer } from "./audioPlayer";
 
 jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 

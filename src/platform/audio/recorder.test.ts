@@ -5,11 +5,11 @@ import { Platform } from "react-native";
 
 import { UserFacingError } from "@/domain/errors";
 
+import { createRecorder } from "./recorder";
 import { NativeEventSource } from "../../../test/support/nativeEventSource";
 import { testOnPlatform } from "../../../test/support/platformTests";
 import { createFileStore } from "../files/fileStore";
 import { removeTemporaryFiles } from "../files/temporaryFiles";
-import { createRecorder } from "./recorder";
 
 jest.mock("expo-audio", () => ({
   ...jest.requireActual("expo-audio/build/RecordingConstants"),

@@ -3,10 +3,10 @@ import { Platform } from "react-native";
 
 import type { TranscriptionRequest } from "@/services/interfaces/transcriber";
 
+import { createTranscriber } from "./transcriber";
 import type { NativeEventSource } from "../../../test/support/nativeEventSource";
 import { testOnPlatform } from "../../../test/support/platformTests";
 import { createFileStore } from "../files/fileStore";
-import { createTranscriber } from "./transcriber";
 
 jest.mock("expo-speech-recognition", () => {
   const { NativeEventSource } = jest.requireActual("../../../test/support/nativeEventSource");
