@@ -19,6 +19,12 @@ export const reminderTitleSchema = createTextSchema({
   requiredMessage: "Enter what it's about.",
 });
 
+/** Its input is null until the user chooses a day. */
+export const requiredDateSchema = z
+  .string()
+  .nullable()
+  .pipe(z.iso.date({ error: "Choose a day." }));
+
 export const MAX_TRANSCRIPT_LENGTH = 10_000;
 
 export const transcriptSchema = z

@@ -1,0 +1,53 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+
+import { sizes, spacing } from "@/theme/layout";
+
+import { Screen, ScreenFooter, useScreenInsets } from "./Screen";
+
+interface ScrollScreenProps {
+  header?: ReactNode;
+  /** The main actions. They stay above the keyboard. */
+  footer?: ReactNode;
+  hasTabBar?: boolean;
+}
+
+const FOCUSED_FIELD_CLEARANCE = sizes.button + 56;
+
+/** A screen whose children scroll in a column with the standard margins and gaps. */
+export function ScrollScreen({
+  header,
+  footer,
+  hasTabBar,
+  children,
+}: PropsWithChildren<ScrollScreenProps>): ReactElement {
+  const { bottom, tabBarClearance } = useScreenInsets();
+  const bottomClearance = hasTabBar ? tabBarClearance : bottom + spacing.gap;
+  return (
+    <Screen header={header}>
+      <KeyboardAwareScrollView
+        bottomOffset={FOCUSED_FIELD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        style={styles.scrollView}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: footer ? spacing.screenMargin : bottomClearance },
+        ]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottom - spacing.gap }}>
+          <ScreenFooter>{footer}</ScreenFooter>
+        </KeyboardStickyView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.gap, paddingHorizontal: spacing.screenMargin, paddingTop: 4 },
+});
