@@ -14,7 +14,11 @@ export interface FakeRecorder extends Recorder {
   interruptRecording(): void;
 }
 
-function simulateSpeechLevel(durationMs: number): number {
+export function encodeFakeAudio(spokenText: string): Uint8Array {
+  return new TextEncoder().encode(FAKE_AUDIO_HEADER + spokenText);
+}
+
+export function simulateSpeechLevel(durationMs: number): number {
   return 0.12 + 0.88 * Math.abs(Math.sin(durationMs / 130) * Math.sin(durationMs / 370));
 }
 
@@ -40,7 +44,7 @@ export function createFakeRecorder(fileStore: FileStore, permission: FakePermiss
       if (!session) throw new Error("No recording is in progress");
       const { fileName } = session;
       session = null;
-      await fileStore.writeBytes(fileName, new TextEncoder().encode(FAKE_AUDIO_HEADER + recorder.spokenText));
+      await fileStore.writeBytes(fileName, encodeFakeAudio(recorder.spokenText));
     },
     interruptRecording() {
       if (session) session.interruptedAt = Date.now();
