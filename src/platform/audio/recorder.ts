@@ -107,7 +107,9 @@ export function createRecorder(fileStore: FileStore): Recorder {
         temporaryFile.delete();
         throw new UserFacingError("Your phone didn't record any sound. Please try again.");
       }
-      temporaryFile.moveSync(new File(fileStore.getUri(fileName)), { overwrite: true });
+      const destination = new File(fileStore.getUri(fileName));
+      destination.parentDirectory.create({ idempotent: true });
+      temporaryFile.moveSync(destination, { overwrite: true });
     } finally {
       await releaseRecorder(nativeRecorder);
     }

@@ -11,6 +11,7 @@ const FILE_NAME_PATTERN = /^\w[\w.-]*$/;
 function writeAtomically(destination: File, bytes: Uint8Array): void {
   const pendingDirectory = getPendingWritesDirectory();
   pendingDirectory.create({ idempotent: true });
+  destination.parentDirectory.create({ idempotent: true });
   const pendingFile = new File(pendingDirectory, destination.name);
   try {
     pendingFile.write(bytes);
@@ -27,7 +28,6 @@ function writeAtomically(destination: File, bytes: Uint8Array): void {
 
 export function createFileStore(): FileStore {
   const directory = new Directory(Paths.document, "media");
-  directory.create({ idempotent: true });
 
   function getFile(name: string): File {
     if (!FILE_NAME_PATTERN.test(name)) throw new Error(`Invalid file name: name=${name}`);
@@ -40,7 +40,7 @@ export function createFileStore(): FileStore {
       const file = getFile(name);
       return file.exists ? file.size : null;
     },
-    listNames: async () => directory.list().map((entry) => entry.name),
+    listNames: async () => (directory.exists ? directory.list().map((entry) => entry.name) : []),
     readBytes: async (name) => getFile(name).bytes(),
     writeBytes: async (name, bytes) => writeAtomically(getFile(name), bytes),
     async remove(name) {
