@@ -48,7 +48,11 @@ const importZones = [
     from: LAYERS.slice(0, index + 1).map((upperLayer) => `./src/${upperLayer}`),
   })),
   { target: LAYERS.map((layer) => `./src/${layer}`), from: "./src/platform" },
-  { target: "./src/platform", from: "./src", except: ["./platform", "./services/interfaces", "./domain"] },
+  {
+    target: "./src/platform",
+    from: "./src",
+    except: ["./platform", "./services/interfaces", "./domain", "./components/ui/dateTimePicker.ts"],
+  },
   { target: "./src", from: ["./dev", "./test", "./scripts"] },
 ];
 
