@@ -57,7 +57,7 @@ export function createFakeAdapters(clock: FakeClock, createMap: MapFactory = () 
   return {
     appLifecycle: createFakeAppLifecycle(),
     appVersion: "1.0.0-dev",
-    archiveStore: createFakeArchiveStore(),
+    archiveStore: createFakeArchiveStore(fileStore),
     audioPlayer: createFakeAudioPlayer(),
     authenticator: createFakeAuthenticator(),
     clock,

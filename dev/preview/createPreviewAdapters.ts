@@ -4,6 +4,7 @@ import { createOnDeviceExtractor } from "@/services/extraction/createOnDeviceExt
 import type { Adapters } from "@/services/interfaces/adapters";
 import type { Services } from "@/services/startServices";
 
+import { downloadArchive, pickBrowserArchives } from "./browserArchives";
 import { PersistentMap } from "./PersistentMap";
 import { createFakeAdapters, type FakeAdapters } from "../createFakeAdapters";
 import type { FakeClock } from "../fakeSystem";
@@ -27,6 +28,8 @@ export function createPreviewAdapters(): FakeAdapters & Adapters {
   const { locale, hour12 } = new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions();
   fakes.localization.setLocaleInfo({ locale, uses24HourClock: !hour12 });
   fakes.transcriber.wordDelayMs = TRANSCRIPTION_WORD_DELAY_MS;
+  fakes.archiveStore.onShare = downloadArchive;
+  fakes.archiveStore.onPick = pickBrowserArchives;
 
   return {
     ...fakes,

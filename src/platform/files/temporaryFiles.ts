@@ -7,10 +7,15 @@ export function getPendingWritesDirectory(): Directory {
   return new Directory(Paths.document, "pending-writes");
 }
 
+export function getArchivesDirectory(): Directory {
+  return new Directory(Paths.cache, "archives");
+}
+
 /** The libraries have no option for these names. test/native/librarySources.test.ts checks them. */
 function listTemporaryDirectories(): Directory[] {
   return [
     getPendingWritesDirectory(),
+    getArchivesDirectory(),
     new Directory(Paths.document, "ExpoAudio"), // expo-audio on iOS
     new Directory(Paths.document, "Audio"), // expo-audio on Android
     new Directory(Paths.cache, "Contacts"),

@@ -1,9 +1,9 @@
 /** A temporary file that is written in chunks. */
 export interface ArchiveWriter {
   append(chunk: Uint8Array): Promise<void>;
-  /** Closes the file and opens the share sheet. Resolves when the sheet is dismissed. */
+  /** Opens the share sheet, and resolves when it closes. Neither system reports whether the file was saved. */
   share(): Promise<void>;
-  /** Closes and deletes the file. */
+  /** Deletes the file as soon as no other app can need it. */
   dispose(): Promise<void>;
 }
 
@@ -11,6 +11,8 @@ export interface PickedArchive {
   name: string;
   sizeBytes: number;
   readBytes(): Promise<Uint8Array>;
+  /** Deletes the app's temporary copy, never the user's file. */
+  dispose(): Promise<void>;
 }
 
 /** Moves backup archives out of and into the app. */
