@@ -25,6 +25,8 @@ module.exports = {
       displayName: "node",
       testMatch: ["<rootDir>/{src,dev,test,scripts}/**/*.test.ts"],
       testPathIgnorePatterns: ["<rootDir>/src/platform/"],
+      // Global lookups are slow in Jest's sandbox, and drizzle looks `Object` up for every part of a query.
+      sandboxInjectedGlobals: ["Object", "Array"],
       transformIgnorePatterns: [`/node_modules/(?!(expo/virtual|${ES_MODULE_PACKAGES}))`],
       moduleNameMapper,
     },
