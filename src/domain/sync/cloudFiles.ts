@@ -1,10 +1,7 @@
 import { z } from "zod";
 
 const ID_LENGTH = 36;
-const ID_PATTERN = "[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}";
-const RECORD_FILE_PATTERN = new RegExp(`^${ID_PATTERN}\\.json$`, "i");
-const MEDIA_FILE_PATTERN = new RegExp(`^${ID_PATTERN}\\.(m4a|jpg)$`, "i");
-const APP_FILE_PATTERN = new RegExp(`^${ID_PATTERN}( [^.]+)?\\.(json|m4a|jpg)$`, "i");
+const APP_FILE_PATTERN = /^[0-9a-f]{8}-[0-9a-f-]{27}( [^.]+)?\.(json|m4a|jpg)$/i;
 
 export interface CloudFile {
   name: string;
@@ -44,8 +41,9 @@ export function getCloudFileId({ name }: CloudFile): string {
 export function createCloudListing(files: readonly CloudFile[]): CloudListing {
   const listing: CloudListing = { recordFilesById: new Map(), mediaFilesById: new Map(), conflictCopies: [] };
   for (const file of files) {
-    if (RECORD_FILE_PATTERN.test(file.name)) listing.recordFilesById.set(getCloudFileId(file), file);
-    else if (MEDIA_FILE_PATTERN.test(file.name)) listing.mediaFilesById.set(getCloudFileId(file), file);
+    const suffix = file.name.slice(ID_LENGTH);
+    if (suffix === ".json") listing.recordFilesById.set(getCloudFileId(file), file);
+    else if (suffix === ".m4a" || suffix === ".jpg") listing.mediaFilesById.set(getCloudFileId(file), file);
     else listing.conflictCopies.push(file);
   }
   return listing;

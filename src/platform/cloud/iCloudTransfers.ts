@@ -9,7 +9,8 @@ let transferCount = 0;
 /** Starts empty, because the app may have been killed during an earlier transfer. */
 const getTransferDirectory = once(() => {
   const directory = new Directory(Paths.cache, "icloud-transfers");
-  directory.create({ overwrite: true });
+  if (directory.exists) directory.delete();
+  directory.create();
   return directory;
 });
 
