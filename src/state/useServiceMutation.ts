@@ -8,7 +8,7 @@ import { useShowToast } from "./toasts";
 
 export type ServiceMutation<Input = void, Result = void> = UseMutationResult<Result, Error, Input>;
 
-interface ServiceMutationOptions {
+export interface ServiceMutationOptions {
   /** `toast` shows a failure by itself. With `inline`, the caller shows it beside the field. */
   errorDisplay?: "toast" | "inline";
 }

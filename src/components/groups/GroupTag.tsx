@@ -32,6 +32,7 @@ export function GroupTag({ group }: { group: Pick<VisibleGroup, "id" | "name"> }
 const styles = StyleSheet.create({
   dot: { width: 7, height: 7, borderRadius: radii.round },
   tag: {
+    maxWidth: "100%",
     flexDirection: "row",
     flexShrink: 1,
     alignItems: "center",

@@ -48,6 +48,10 @@ export interface SegmentPosition {
   isLast: boolean;
 }
 
+export function getSegmentPosition(index: number, rowCount: number): SegmentPosition {
+  return { isFirst: index === 0, isLast: index === rowCount - 1 };
+}
+
 /** One row of a virtualized list. Consecutive segments look like a single `ListCard`. */
 export function ListCardSegment({
   isFirst,

@@ -1,0 +1,45 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useEffect, useRef } from "react";
+import { StyleSheet } from "react-native";
+
+import { spacing } from "@/theme/layout";
+
+import { useScreenInsets } from "./Screen";
+
+interface ScreenListProps<Item> extends FlashListProps<Item> {
+  hasTabBar?: boolean;
+  /** The list scrolls to its top when this changes. */
+  scrollResetKey?: string;
+}
+
+/** A virtualized list that fills a `Screen`, with the standard margins. */
+export function ScreenList<Item>({
+  hasTabBar,
+  scrollResetKey,
+  ...listProps
+}: ScreenListProps<Item>): ReactElement {
+  const { tabBarClearance } = useScreenInsets();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      onEndReachedThreshold={1}
+      // Otherwise a row that moves to the top of the list is left above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        ...styles.content,
+        paddingBottom: hasTabBar ? tabBarClearance : spacing.screenMargin,
+      }}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin, paddingTop: 4 },
+});
