@@ -1,3 +1,5 @@
+import { normalizeText } from "../text/normalizeText";
+
 const TITLES = new Set(["dr", "mr", "mrs", "ms", "miss", "prof", "sir", "aunt", "auntie", "uncle"]);
 const FIRST_LETTER_PATTERN = /[\p{L}\p{N}]\p{M}*/u;
 
@@ -11,6 +13,11 @@ function getNameWords(name: string): string[] {
 /** Returns the first word of `name` that is neither a title nor an emoji. */
 export function getGivenName(name: string): string {
   return getNameWords(name)[0] ?? name;
+}
+
+/** Starts at the first letter, so a leading emoji or quotation mark does not affect the order. */
+export function getSortName(name: string): string {
+  return normalizeText(name.slice(Math.max(0, name.search(FIRST_LETTER_PATTERN))));
 }
 
 function getInitial(word: string): string {

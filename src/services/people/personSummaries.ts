@@ -34,7 +34,7 @@ export function findPersonSummaries(
     .from(personIndex)
     .innerJoin(people, eq(people.id, personIndex.personId))
     .where(where)
-    .orderBy(desc(personIndex.lastInteractionAt), personIndex.normalizedName, personIndex.personId)
+    .orderBy(desc(personIndex.lastInteractionAt), personIndex.sortName, personIndex.personId)
     .limit(limit);
 }
 

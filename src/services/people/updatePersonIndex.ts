@@ -1,7 +1,7 @@
 import { max } from "drizzle-orm";
 import { groupBy, keyBy } from "es-toolkit";
 
-import { getGivenName } from "@/domain/people/names";
+import { getGivenName, getSortName } from "@/domain/people/names";
 import { findNewestRecord } from "@/domain/records/findNewestRecord";
 import { normalizeText } from "@/domain/text/normalizeText";
 
@@ -32,6 +32,7 @@ export async function updatePersonIndex(db: QueryRunner, personIds: readonly str
     normalizedName: normalizeText(name),
     normalizedGivenName: normalizeText(getGivenName(name)),
     normalizedNickname: nickname === null ? null : normalizeText(nickname),
+    sortName: getSortName(name),
     lastInteractionAt: lastNoteByPersonId[id]?.recordedAt ?? 0,
     lastNoteDate: lastNoteByPersonId[id]?.recordedOn ?? null,
     photoId: findNewestRecord(photosByPersonId[id] ?? [])?.id ?? null,

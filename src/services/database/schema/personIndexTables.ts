@@ -10,6 +10,7 @@ export const personIndex = sqliteTable(
     normalizedName: text().notNull(),
     normalizedGivenName: text().notNull(),
     normalizedNickname: text(),
+    sortName: text().notNull(),
     /** The time of the newest note, or 0 without notes. */
     lastInteractionAt: integer().notNull(),
     lastNoteDate: text(),
@@ -17,7 +18,7 @@ export const personIndex = sqliteTable(
     photoId: text(),
   },
   (table) => [
-    index("person_index_by_recency").on(desc(table.lastInteractionAt), table.normalizedName, table.personId),
+    index("person_index_by_recency").on(desc(table.lastInteractionAt), table.sortName, table.personId),
     index("person_index_by_name").on(table.normalizedName),
     index("person_index_by_given_name").on(table.normalizedGivenName),
     index("person_index_by_nickname").on(table.normalizedNickname),

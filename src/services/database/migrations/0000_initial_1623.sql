@@ -28,12 +28,13 @@ CREATE TABLE `person_index` (
 	`normalized_name` text NOT NULL,
 	`normalized_given_name` text NOT NULL,
 	`normalized_nickname` text,
+	`sort_name` text NOT NULL,
 	`last_interaction_at` integer NOT NULL,
 	`last_note_date` text,
 	`photo_id` text
 );
 --> statement-breakpoint
-CREATE INDEX `person_index_by_recency` ON `person_index` ("last_interaction_at" desc,`normalized_name`,`person_id`);--> statement-breakpoint
+CREATE INDEX `person_index_by_recency` ON `person_index` ("last_interaction_at" desc,`sort_name`,`person_id`);--> statement-breakpoint
 CREATE INDEX `person_index_by_name` ON `person_index` (`normalized_name`);--> statement-breakpoint
 CREATE INDEX `person_index_by_given_name` ON `person_index` (`normalized_given_name`);--> statement-breakpoint
 CREATE INDEX `person_index_by_nickname` ON `person_index` (`normalized_nickname`);--> statement-breakpoint
