@@ -1,8 +1,10 @@
 import { Stack } from "expo-router";
 import { type ReactElement, useEffect } from "react";
 
+import { AppLockOverlay } from "@/components/appLock/AppLockOverlay";
 import { SheetHost } from "@/components/ui/sheets/SheetHost";
 import { ToastHost } from "@/components/ui/ToastHost";
+import { useLockStatus } from "@/state/appLock";
 import { useServices } from "@/state/services";
 import { useIsOnboardingDone } from "@/state/settings";
 import { useTheme } from "@/theme/theme";
@@ -11,7 +13,8 @@ export default function RootLayout(): ReactElement | null {
   const { systemUi } = useServices();
   const { colors } = useTheme();
   const isOnboardingDone = useIsOnboardingDone();
-  const isReady = isOnboardingDone !== undefined;
+  const lockStatus = useLockStatus();
+  const isReady = isOnboardingDone !== undefined && lockStatus !== "checking";
 
   useEffect(() => {
     if (isReady) systemUi.hideSplashScreen();
@@ -19,7 +22,7 @@ export default function RootLayout(): ReactElement | null {
 
   if (!isReady) return null;
   return (
-    <>
+    <AppLockOverlay>
       <SheetHost>
         <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
           <Stack.Protected guard={isOnboardingDone}>
@@ -31,6 +34,6 @@ export default function RootLayout(): ReactElement | null {
         </Stack>
       </SheetHost>
       <ToastHost />
-    </>
+    </AppLockOverlay>
   );
 }

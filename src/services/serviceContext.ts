@@ -10,16 +10,20 @@ import type { Adapters } from "./interfaces/adapters";
  */
 export type ChangeKind = "localRecords" | "syncedRecords" | "settings" | "deviceState";
 
+export type AuthenticationEvent = "started" | "succeeded" | "failed";
+
 /** The first parameter of every use case. */
 export interface ServiceContext extends Adapters {
   database: Database;
   changes: Emitter<ChangeKind>;
+  /** Lets the app lock follow every authentication prompt, whichever use case opened it. */
+  authenticationEvents: Emitter<AuthenticationEvent>;
 }
 
 /** Opens the database. It starts no background work. */
 export async function createServiceContext(adapters: Adapters): Promise<ServiceContext> {
   const database = await openDatabase(await adapters.openSqlConnection());
-  return { ...adapters, database, changes: createEmitter() };
+  return { ...adapters, database, changes: createEmitter(), authenticationEvents: createEmitter() };
 }
 
 export function getToday({ clock }: ServiceContext): CalendarDate {

@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { useAppStartup } from "@/hooks/useAppStartup";
 import type { Adapters } from "@/services/interfaces/adapters";
 import type { Services } from "@/services/startServices";
+import { AppLockProvider } from "@/state/AppLockProvider";
 import { DatesProvider } from "@/state/dates";
 import { ServicesProvider } from "@/state/services";
 import { ToastProvider } from "@/state/toasts";
@@ -48,7 +49,9 @@ export function AppRoot({
                 <AppErrorBoundary>
                   <DatesProvider>
                     <ToastProvider>
-                      <DateTimePickerContext value={DateTimePicker}>{children}</DateTimePickerContext>
+                      <DateTimePickerContext value={DateTimePicker}>
+                        <AppLockProvider>{children}</AppLockProvider>
+                      </DateTimePickerContext>
                     </ToastProvider>
                   </DatesProvider>
                 </AppErrorBoundary>

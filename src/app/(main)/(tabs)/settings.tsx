@@ -1,8 +1,25 @@
 import type { ReactElement } from "react";
 
+import { DataSettings } from "@/components/settings/DataSettings";
+import { PrivacySettings } from "@/components/settings/PrivacySettings";
+import { ReminderSettings } from "@/components/settings/ReminderSettings";
+import { VoiceNoteSettings } from "@/components/settings/VoiceNoteSettings";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
+import { useSettings } from "@/state/settings";
 
 export default function SettingsRoute(): ReactElement {
-  return <ScrollScreen header={<ScreenHeader title="Settings" />} />;
+  const settings = useSettings();
+  return (
+    <ScrollScreen hasTabBar header={<ScreenHeader overline="Afterword" title="Settings" />}>
+      {settings && (
+        <>
+          <ReminderSettings settings={settings} />
+          <VoiceNoteSettings settings={settings} />
+          <PrivacySettings settings={settings} />
+          <DataSettings />
+        </>
+      )}
+    </ScrollScreen>
+  );
 }

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+
+import { BIRTHDAY_LEAD_DAY_OPTIONS } from "@/domain/settings/settings";
+import { formatLeadTimeOption } from "@/domain/settings/settingsText";
+import { useUpdateSettings } from "@/state/settings";
+
+import { ListCard } from "../ui/Card";
+import { CheckMark } from "../ui/Checkbox";
+import { ListRow } from "../ui/ListRow";
+import { Sheet } from "../ui/sheets/Sheet";
+import { Text } from "../ui/Text";
+
+interface LeadTimeSheetProps {
+  selectedDayCount: number;
+  onClose(): void;
+}
+
+export function LeadTimeSheet({ selectedDayCount, onClose }: LeadTimeSheetProps): ReactElement {
+  const updateSettings = useUpdateSettings();
+  return (
+    <Sheet title="Birthday lead time" onClose={onClose}>
+      <Text color="textSecondary">How early would you like to hear about a birthday?</Text>
+      <ListCard>
+        {BIRTHDAY_LEAD_DAY_OPTIONS.map((dayCount) => (
+          <ListRow
+            key={dayCount}
+            role="radio"
+            aria-checked={dayCount === selectedDayCount}
+            title={formatLeadTimeOption(dayCount)}
+            trailing={<CheckMark isChecked={dayCount === selectedDayCount} />}
+            onPress={() => updateSettings.mutate({ birthdayLeadDays: dayCount }, { onSuccess: onClose })}
+          />
+        ))}
+      </ListCard>
+    </Sheet>
+  );
+}
