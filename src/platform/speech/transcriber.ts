@@ -3,6 +3,7 @@ import { difference } from "es-toolkit";
 import { ExpoSpeechRecognitionModule } from "expo-speech-recognition";
 import { Platform } from "react-native";
 
+import { chooseLocale } from "@/domain/dictation/chooseLocale";
 import type { FileStore } from "@/services/interfaces/fileStore";
 import {
   type Transcriber,
@@ -11,7 +12,6 @@ import {
 } from "@/services/interfaces/transcriber";
 
 import { createPermission } from "../permission";
-import { chooseLocale } from "./chooseLocale";
 import { recognizeFile } from "./recognizeFile";
 
 /**
