@@ -1,8 +1,15 @@
 import type { CalendarDate } from "../dates/calendarDate";
+import type { Extraction } from "../extraction/extraction";
+import type { ReviewEdits } from "../review/reviewEdits";
 
 export const MAX_RECORDING_DURATION_SEC = 180;
 
-export type NoteDraftStatus = "recorded" | "transcribing" | "extracting" | "review" | "failed";
+/**
+ * A spoken note passes through `recording`, `recorded`, `transcribing`, `extracting` and `review`.
+ * `typing` also leads to `extracting`. A draft is `saved` only until its unwanted audio has been deleted.
+ */
+export type NoteDraftStatus =
+  "recording" | "recorded" | "transcribing" | "failed" | "typing" | "extracting" | "review" | "saved";
 
 export type TranscriptionFailureReason = "noSpeech" | "modelUnavailable" | "permissionDenied" | "unknown";
 
@@ -19,4 +26,12 @@ export interface NoteDraft {
   durationSec: number;
   waveformLevels: number[];
   audioSizeBytes: number | null;
+  /** Null until the draft first reaches `review`. */
+  extraction: Extraction | null;
+  edits: ReviewEdits;
+}
+
+/** True when the draft holds audio or text that the user has neither saved nor discarded. */
+export function hasUnsavedContent({ status, transcript, audioSizeBytes, extraction }: NoteDraft): boolean {
+  return status !== "saved" && (audioSizeBytes !== null || extraction !== null || transcript.trim() !== "");
 }

@@ -20,6 +20,11 @@ export function getSortName(name: string): string {
   return normalizeText(name.slice(Math.max(0, name.search(FIRST_LETTER_PATTERN))));
 }
 
+/** Returns the last word of `name`, or null when it holds only a given name. */
+export function getFamilyName(name: string): string | null {
+  return getNameWords(name).slice(1).at(-1) ?? null;
+}
+
 function getInitial(word: string): string {
   return (FIRST_LETTER_PATTERN.exec(word)?.[0] ?? Array.from(word)[0] ?? "").toUpperCase();
 }

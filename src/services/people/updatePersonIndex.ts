@@ -2,6 +2,7 @@ import { max } from "drizzle-orm";
 import { groupBy, keyBy } from "es-toolkit";
 
 import { getGivenName, getSortName } from "@/domain/people/names";
+import { getPhoneticCodes } from "@/domain/people/phoneticCodes";
 import { findNewestRecord } from "@/domain/records/findNewestRecord";
 import { normalizeText } from "@/domain/text/normalizeText";
 
@@ -10,6 +11,13 @@ import type { QueryRunner } from "../database/database";
 import { groupMembers, personIndex } from "../database/schema/personIndexTables";
 import { notes, photos } from "../database/schema/recordTables";
 import { findRecords } from "../records/readRecords";
+
+type PhoneticColumns = Pick<typeof personIndex.$inferSelect, "primaryPhoneticCode" | "alternatePhoneticCode">;
+
+function getPhoneticColumns(name: string): PhoneticColumns {
+  const [primaryPhoneticCode = null, alternatePhoneticCode = null] = getPhoneticCodes(getGivenName(name));
+  return { primaryPhoneticCode, alternatePhoneticCode };
+}
 
 /** Rebuilds the `person_index` and `group_members` rows of `personIds`. */
 export async function updatePersonIndex(db: QueryRunner, personIds: readonly string[]): Promise<void> {
@@ -33,6 +41,7 @@ export async function updatePersonIndex(db: QueryRunner, personIds: readonly str
     normalizedGivenName: normalizeText(getGivenName(name)),
     normalizedNickname: nickname === null ? null : normalizeText(nickname),
     sortName: getSortName(name),
+    ...getPhoneticColumns(name),
     lastInteractionAt: lastNoteByPersonId[id]?.recordedAt ?? 0,
     lastNoteDate: lastNoteByPersonId[id]?.recordedOn ?? null,
     photoId: findNewestRecord(photosByPersonId[id] ?? [])?.id ?? null,

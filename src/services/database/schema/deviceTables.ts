@@ -1,6 +1,8 @@
 import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
+import type { Extraction } from "@/domain/extraction/extraction";
 import type { NoteDraftStatus, TranscriptionFailureReason } from "@/domain/notes/noteDraft";
+import type { ReviewEdits } from "@/domain/review/reviewEdits";
 
 /** Device-local JSON values, such as the settings. */
 export const deviceState = sqliteTable("device_state", {
@@ -20,4 +22,6 @@ export const noteDrafts = sqliteTable("note_drafts", {
   durationSec: integer().notNull(),
   waveformLevels: text({ mode: "json" }).$type<number[]>().notNull(),
   audioSizeBytes: integer(),
+  extraction: text({ mode: "json" }).$type<Extraction>(),
+  edits: text({ mode: "json" }).$type<ReviewEdits>().notNull(),
 });

@@ -10,6 +10,9 @@ export const personIndex = sqliteTable(
     normalizedName: text().notNull(),
     normalizedGivenName: text().notNull(),
     normalizedNickname: text(),
+    /** The two phonetic codes of the given name. */
+    primaryPhoneticCode: text(),
+    alternatePhoneticCode: text(),
     sortName: text().notNull(),
     /** The time of the newest note, or 0 without notes. */
     lastInteractionAt: integer().notNull(),
@@ -22,6 +25,8 @@ export const personIndex = sqliteTable(
     index("person_index_by_name").on(table.normalizedName),
     index("person_index_by_given_name").on(table.normalizedGivenName),
     index("person_index_by_nickname").on(table.normalizedNickname),
+    index("person_index_by_primary_phonetic_code").on(table.primaryPhoneticCode),
+    index("person_index_by_alternate_phonetic_code").on(table.alternatePhoneticCode),
   ],
 );
 
