@@ -13,7 +13,9 @@ CREATE TABLE `note_drafts` (
 	`recorded_on` text NOT NULL,
 	`duration_sec` integer NOT NULL,
 	`waveform_levels` text NOT NULL,
-	`audio_size_bytes` integer
+	`audio_size_bytes` integer,
+	`extraction` text,
+	`edits` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `group_members` (
@@ -28,6 +30,8 @@ CREATE TABLE `person_index` (
 	`normalized_name` text NOT NULL,
 	`normalized_given_name` text NOT NULL,
 	`normalized_nickname` text,
+	`primary_phonetic_code` text,
+	`alternate_phonetic_code` text,
 	`sort_name` text NOT NULL,
 	`last_interaction_at` integer NOT NULL,
 	`last_note_date` text,
@@ -38,6 +42,8 @@ CREATE INDEX `person_index_by_recency` ON `person_index` ("last_interaction_at" 
 CREATE INDEX `person_index_by_name` ON `person_index` (`normalized_name`);--> statement-breakpoint
 CREATE INDEX `person_index_by_given_name` ON `person_index` (`normalized_given_name`);--> statement-breakpoint
 CREATE INDEX `person_index_by_nickname` ON `person_index` (`normalized_nickname`);--> statement-breakpoint
+CREATE INDEX `person_index_by_primary_phonetic_code` ON `person_index` (`primary_phonetic_code`);--> statement-breakpoint
+CREATE INDEX `person_index_by_alternate_phonetic_code` ON `person_index` (`alternate_phonetic_code`);--> statement-breakpoint
 CREATE TABLE `facts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` integer NOT NULL,
