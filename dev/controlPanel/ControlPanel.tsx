@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useReducer } from "react";
 import { createRoot } from "react-dom/client";
 
+import { CloudSection } from "./CloudSection";
 import type { SectionProps } from "./controls";
 import { DataSection } from "./DataSection";
 import { DeviceSection } from "./DeviceSection";
@@ -23,6 +24,7 @@ function ControlPanel({ services }: SectionProps): ReactElement {
       <RecordingSection services={services} />
       <DataSection services={services} />
       <DeviceSection services={services} />
+      <CloudSection services={services} />
       <PermissionsSection services={services} />
     </div>
   );

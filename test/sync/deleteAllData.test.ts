@@ -138,7 +138,7 @@ test("the settings are kept", async () => {
 test("a wrong confirmation deletes nothing", async () => {
   const device = await createSyncedData(await startDevice());
 
-  await expect(deleteAllData(device, "DELET")).rejects.toThrow("Type DELETE to confirm.");
+  await expect(deleteAllData(device, "DELET")).rejects.toThrow("Type the word DELETE first.");
 
   expect(await listPersonNames(device)).toEqual(["Lena"]);
 });

@@ -2,8 +2,8 @@ import { z } from "zod";
 
 export const DELETE_ALL_CONFIRMATION_WORD = "DELETE";
 
-export const deleteAllConfirmationSchema = z
-  .string()
-  .refine((text) => text.trim().toUpperCase() === DELETE_ALL_CONFIRMATION_WORD, {
-    error: `Type ${DELETE_ALL_CONFIRMATION_WORD} to confirm.`,
-  });
+export const deleteAllInputSchema = z.object({
+  confirmation: z.string().refine((text) => text.trim().toUpperCase() === DELETE_ALL_CONFIRMATION_WORD, {
+    error: `Type the word ${DELETE_ALL_CONFIRMATION_WORD} first.`,
+  }),
+});

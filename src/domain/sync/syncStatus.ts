@@ -14,7 +14,9 @@ interface SyncDetails {
   location: CloudLocation | null;
   /** The end of the last pass that left nothing waiting. */
   lastSyncedAt: number | null;
+  checkedAt: number;
   isOnline: boolean;
+  canChooseDirectory: boolean;
   /** True from "Delete all data" until the cloud content is gone. */
   isDeleteAllPending: boolean;
   progress: SyncProgress | null;
@@ -22,3 +24,7 @@ interface SyncDetails {
 
 export type SyncStatus = SyncDetails &
   ({ state: "synced" | "syncing" | "off" } | { state: "error"; problem: SyncProblem });
+
+export function hasSyncProblem(status: SyncStatus, problem: SyncProblem): boolean {
+  return status.state === "error" && status.problem === problem;
+}

@@ -1,5 +1,5 @@
 import { UserFacingError } from "@/domain/errors";
-import { deleteAllConfirmationSchema } from "@/domain/sync/deleteAllConfirmation";
+import { deleteAllInputSchema } from "@/domain/sync/deleteAllConfirmation";
 import { parseInput } from "@/domain/validation";
 
 import { readSyncState, updateSyncState } from "./syncState";
@@ -50,7 +50,7 @@ async function removeFilesAndNotifications({
  * is removed by the passes that follow. Returns false, and deletes nothing, when the app lock is not passed.
  */
 export async function deleteAllData(services: Services, confirmation: string): Promise<boolean> {
-  parseInput(deleteAllConfirmationSchema, confirmation);
+  parseInput(deleteAllInputSchema, { confirmation });
   if (!(await confirmOwner(services, "Delete all Afterword data"))) return false;
 
   await services.sync.runExclusive(async () => {

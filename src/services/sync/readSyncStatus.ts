@@ -17,17 +17,25 @@ export async function readSyncStatus(
   { problem, progress, isRetrying }: SyncActivity,
 ): Promise<SyncStatus> {
   const locationState = await checkSyncLocation(context);
-  const isOnline = await context.network.isOnline();
-  const { location, lastSyncedAt, isUpToDate, deleteAllRequestedAt } =
-    await context.database.read(readSyncState);
-  const isDeleteAllPending = deleteAllRequestedAt !== null;
-  const details = { location, lastSyncedAt, isOnline, isDeleteAllPending, progress };
+  const syncState = await context.database.read(readSyncState);
+  const details = {
+    location: syncState.location,
+    lastSyncedAt: syncState.lastSyncedAt,
+    checkedAt: context.clock.now().getTime(),
+    isOnline: await context.network.isOnline(),
+    canChooseDirectory: context.cloudStore.directoryChooser !== null,
+    isDeleteAllPending: syncState.deleteAllRequestedAt !== null,
+    progress,
+  };
 
   if (locationState === "unavailable") return { ...details, state: "off" };
   if (locationState === "changed") return { ...details, state: "error", problem: "locationChanged" };
   if (problem) return { ...details, state: "error", problem };
 
   const isWaiting =
-    !isUpToDate || isRetrying || progress !== null || (await context.database.read(hasUnverifiedRecords));
+    !syncState.isUpToDate ||
+    isRetrying ||
+    progress !== null ||
+    (await context.database.read(hasUnverifiedRecords));
   return { ...details, state: isWaiting ? "syncing" : "synced" };
 }
