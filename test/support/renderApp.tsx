@@ -15,6 +15,11 @@ import { restartTestServices, type TestServices } from "./createTestServices";
 // Query results arrive on a timer, outside the act() scope of the interaction that caused them.
 notifyManager.setNotifyFunction((notify) => act(notify));
 
+// The services start timers before the app renders, and a fake `clearTimeout` cannot clear a real timer.
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 export const user = userEvent.setup({ advanceTimers: (delayMs) => jest.advanceTimersByTime(delayMs) });
 
 /** Picks the pasted `YYYY-MM-DD` or `HH:mm` text: `user.paste(screen.getByLabelText("Date picker"), "2027-01-20")`. */

@@ -1,0 +1,142 @@
+import { type ReactElement, useState } from "react";
+import { type Control, useController, useWatch } from "react-hook-form";
+
+import type { Birthday } from "@/domain/people/birthday";
+import type { PersonSummary } from "@/domain/people/personSummary";
+import {
+  isRecurrenceOptional,
+  type ReminderFormValues,
+  type ReminderInput,
+} from "@/domain/reminders/reminderInput";
+import { useDateFormatter } from "@/state/dates";
+import { usePersonSummary } from "@/state/personSummaries";
+
+import { BirthdaySheet } from "../people/BirthdaySheet";
+import { PersonPickerSheet } from "../people/PersonPickerSheet";
+import { ChipList, ChoiceChip } from "../ui/Chip";
+import { DateField } from "../ui/DateField";
+import { FormTextField } from "../ui/FormTextField";
+import { SwitchRow } from "../ui/SwitchRow";
+import { SelectField } from "../ui/TextField";
+
+interface FieldProps {
+  control: Control<ReminderFormValues, unknown, ReminderInput>;
+}
+
+const KIND_OPTIONS: { kind: ReminderFormValues["kind"]; label: string; placeholder?: string }[] = [
+  { kind: "followup", label: "Follow-up", placeholder: "Send the podcast" },
+  { kind: "birthday", label: "Birthday" },
+  { kind: "trip", label: "Trip", placeholder: "Flying to Lisbon" },
+  { kind: "milestone", label: "Milestone", placeholder: "Starts a new job" },
+  { kind: "custom", label: "Other", placeholder: "Book a table" },
+];
+
+export function PersonField({
+  control,
+  onSelect,
+}: FieldProps & { onSelect(person: PersonSummary): void }): ReactElement {
+  const { field, fieldState } = useController({ control, name: "personId" });
+  const person = usePersonSummary(field.value);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function handleSelect(selectedPerson: PersonSummary): void {
+    field.onChange(selectedPerson.id);
+    onSelect(selectedPerson);
+  }
+
+  return (
+    <>
+      <SelectField
+        label="Person"
+        placeholder="Choose someone"
+        icon="person-outline"
+        value={person?.name ?? null}
+        error={fieldState.error?.message}
+        isExpanded={isPickerOpen}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <PersonPickerSheet
+          title="Who is it about?"
+          onSelect={handleSelect}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function KindField({ control }: FieldProps): ReactElement {
+  const { field } = useController({ control, name: "kind" });
+  return (
+    <ChipList>
+      {KIND_OPTIONS.map(({ kind, label }) => (
+        <ChoiceChip
+          key={kind}
+          label={label}
+          isSelected={kind === field.value}
+          onPress={() => field.onChange(kind)}
+        />
+      ))}
+    </ChipList>
+  );
+}
+
+export function BirthdayField({ control }: FieldProps): ReactElement {
+  const { field, fieldState } = useController({ control, name: "birthday" });
+  const { formatBirthday } = useDateFormatter();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function handleSubmit(birthday: Birthday): void {
+    field.onChange(birthday);
+    field.onBlur();
+  }
+
+  return (
+    <>
+      <SelectField
+        label="Birthday"
+        placeholder="Enter the day and month"
+        icon="gift-outline"
+        value={field.value && formatBirthday(field.value)}
+        error={fieldState.error?.message}
+        isExpanded={isSheetOpen}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <BirthdaySheet
+          title="Birthday"
+          initialBirthday={field.value}
+          onSubmit={handleSubmit}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function TitleAndDateFields({ control }: FieldProps): ReactElement {
+  const kind = useWatch({ control, name: "kind" });
+  const date = useController({ control, name: "date" });
+  const recurring = useController({ control, name: "recurring" });
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder={KIND_OPTIONS.find((option) => option.kind === kind)?.placeholder}
+        returnKeyType="done"
+      />
+      <DateField
+        label="Date"
+        value={date.field.value}
+        onChange={date.field.onChange}
+        error={date.fieldState.error?.message}
+      />
+      {isRecurrenceOptional(kind) && (
+        <SwitchRow title="Every year" isOn={recurring.field.value} onChange={recurring.field.onChange} />
+      )}
+    </>
+  );
+}
