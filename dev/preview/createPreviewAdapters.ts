@@ -6,6 +6,7 @@ import type { Services } from "@/services/startServices";
 
 import { downloadArchive, pickBrowserArchives } from "./browserArchives";
 import { PersistentMap } from "./PersistentMap";
+import { pickBrowserPhoto } from "./pickBrowserPhoto";
 import { createFakeAdapters, type FakeAdapters } from "../createFakeAdapters";
 import type { FakeClock } from "../fakeSystem";
 
@@ -27,6 +28,7 @@ export function createPreviewAdapters(): FakeAdapters & Adapters {
   const fakes = createFakeAdapters(createOffsetClock(), (name) => new PersistentMap(name));
   const { locale, hour12 } = new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions();
   fakes.localization.setLocaleInfo({ locale, uses24HourClock: !hour12 });
+  fakes.photoPicker.pickPhoto = pickBrowserPhoto;
   fakes.transcriber.wordDelayMs = TRANSCRIPTION_WORD_DELAY_MS;
   fakes.archiveStore.onShare = downloadArchive;
   fakes.archiveStore.onPick = pickBrowserArchives;

@@ -1,0 +1,45 @@
+import { getSavedTranscriptSchema } from "@/domain/notes/savedTranscript";
+import type { DetailRecords } from "@/domain/people/personRecords";
+import { parseInput } from "@/domain/validation";
+
+import { readDetailRecords } from "../people/personDetail";
+import { getRecord } from "../records/readRecords";
+import { writeRecords } from "../records/writeRecords";
+import type { ServiceContext } from "../serviceContext";
+
+export interface EditTranscriptInput {
+  noteId: string;
+  transcript: string;
+}
+
+export interface DeleteNoteInput {
+  noteId: string;
+  /** Whether the facts, follow-ups and reminders that came from the note are deleted too. */
+  includesDetails: boolean;
+}
+
+export function getNoteDetails({ database }: ServiceContext, noteId: string): Promise<DetailRecords> {
+  return database.read((db) => readDetailRecords(db, "noteId", noteId));
+}
+
+export function editTranscript(
+  context: ServiceContext,
+  { noteId, transcript }: EditTranscriptInput,
+): Promise<void> {
+  return writeRecords(context, async (transaction) => {
+    const schema = getSavedTranscriptSchema(await getRecord(transaction.db, "note", noteId));
+    await transaction.update("note", noteId, { transcript: parseInput(schema, transcript) });
+  });
+}
+
+export function deleteNote(
+  context: ServiceContext,
+  { noteId, includesDetails }: DeleteNoteInput,
+): Promise<void> {
+  return writeRecords(context, async (transaction) => {
+    await transaction.remove([noteId]);
+    if (!includesDetails) return;
+    const { facts, followUps, reminders } = await readDetailRecords(transaction.db, "noteId", noteId);
+    await transaction.remove([...facts, ...followUps, ...reminders].map(({ id }) => id));
+  });
+}
