@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useEffect, useRef } from "react";
+import { type ReactElement, type RefObject, useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 
 import { spacing } from "@/theme/layout";
@@ -7,6 +7,7 @@ import { spacing } from "@/theme/layout";
 import { useScreenInsets } from "./Screen";
 
 interface ScreenListProps<Item> extends FlashListProps<Item> {
+  ref?: RefObject<FlashListRef<Item> | null>;
   hasTabBar?: boolean;
   /** The list scrolls to its top when this changes. */
   scrollResetKey?: string;
@@ -14,13 +15,15 @@ interface ScreenListProps<Item> extends FlashListProps<Item> {
 
 /** A virtualized list that fills a `Screen`, with the standard margins. */
 export function ScreenList<Item>({
+  ref,
   hasTabBar,
   scrollResetKey,
   ...listProps
 }: ScreenListProps<Item>): ReactElement {
   const { tabBarClearance } = useScreenInsets();
-  const listRef = useRef<FlashListRef<Item>>(null);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [listRef, scrollResetKey]);
 
   return (
     <FlashList
