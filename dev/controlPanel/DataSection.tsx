@@ -2,6 +2,7 @@ import { completeOnboarding } from "@/services/settings/onboarding";
 import { type ReactElement, useState } from "react";
 
 import { Section, type SectionProps } from "./controls";
+import { addUnassignedNote } from "../sampleData/addUnassignedNote";
 import { loadSamplePeople } from "../sampleData/loadSamplePeople";
 import { withLongestTexts } from "../sampleData/longestTexts";
 import { SAMPLE_PEOPLE, type SamplePerson } from "../sampleData/samplePeople";
@@ -22,6 +23,7 @@ export function DataSection({ services }: SectionProps): ReactElement {
         <button onClick={() => loadPeople(SAMPLE_PEOPLE.map(withLongestTexts))}>
           Load with longest texts
         </button>
+        <button onClick={() => addUnassignedNote(services)}>Receive a note for a deleted person</button>
       </div>
       <p>{status}</p>
     </Section>

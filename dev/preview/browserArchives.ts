@@ -1,3 +1,4 @@
+import { chooseBrowserFiles } from "./chooseBrowserFiles";
 import type { ArchiveFile } from "../fakeArchiveStore";
 
 export function downloadArchive({ name, bytes }: ArchiveFile): void {
@@ -9,16 +10,9 @@ export function downloadArchive({ name, bytes }: ArchiveFile): void {
 }
 
 export async function pickBrowserArchives(): Promise<ArchiveFile[]> {
-  const input = document.createElement("input");
-  input.type = "file";
-  input.multiple = true;
-  await new Promise((resolve) => {
-    input.addEventListener("change", resolve);
-    input.addEventListener("cancel", resolve);
-    input.click();
-  });
+  const files = await chooseBrowserFiles({ multiple: true });
   return Promise.all(
-    Array.from(input.files ?? [], async (file) => ({
+    files.map(async (file) => ({
       name: file.name,
       bytes: new Uint8Array(await file.arrayBuffer()),
     })),

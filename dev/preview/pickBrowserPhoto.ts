@@ -1,5 +1,7 @@
 import type { PhotoSource } from "@/services/interfaces/photoPicker";
 
+import { chooseBrowserFiles } from "./chooseBrowserFiles";
+
 const PHOTO_SIZE = 512;
 const JPEG_QUALITY = 0.8;
 
@@ -14,15 +16,6 @@ const PORTRAIT_SHAPES = [
   { color: "#3D2B26", path: "M210 248a9 9 0 1 0 0-1zM284 248a9 9 0 1 0 0-1z" },
   { color: "#A8503F", path: "M226 294h60a30 24 0 0 1-60 0z" },
 ];
-
-function chooseImageFile(): Promise<File | null> {
-  return new Promise((resolve) => {
-    const input = Object.assign(document.createElement("input"), { type: "file", accept: "image/*" });
-    input.addEventListener("change", () => resolve(input.files?.[0] ?? null));
-    input.addEventListener("cancel", () => resolve(null));
-    input.click();
-  });
-}
 
 async function renderJpeg(draw: (context: OffscreenCanvasRenderingContext2D) => void): Promise<Uint8Array> {
   const canvas = new OffscreenCanvas(PHOTO_SIZE, PHOTO_SIZE);
@@ -50,7 +43,7 @@ function drawCenterSquare(context: OffscreenCanvasRenderingContext2D, image: Ima
 /** The library is the browser's file dialog. The camera returns a drawn portrait. */
 export async function pickBrowserPhoto(source: PhotoSource): Promise<Uint8Array | null> {
   if (source === "camera") return renderJpeg(drawPortrait);
-  const file = await chooseImageFile();
+  const [file] = await chooseBrowserFiles({ accept: "image/*" });
   if (!file) return null;
   const image = await createImageBitmap(file);
   return renderJpeg((context) => drawCenterSquare(context, image));
