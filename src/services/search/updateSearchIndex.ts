@@ -1,5 +1,5 @@
 import { getSearchableTexts } from "@/domain/search/searchableTexts";
-import { normalizeText } from "@/domain/text/normalizeText";
+import { toSearchText } from "@/domain/search/searchText";
 
 import { isOneOf, upsertRows } from "../database/bulkQueries";
 import type { QueryRunner } from "../database/database";
@@ -15,7 +15,7 @@ export async function updateSearchIndex(
       recordId,
       field,
       personId,
-      normalizedText: normalizeText(text),
+      normalizedText: toSearchText(text),
     })),
   );
   await db
