@@ -1,0 +1,41 @@
+import { and, between, eq, inArray } from "drizzle-orm";
+
+import { addCalendarDays, type CalendarDate } from "@/domain/dates/calendarDate";
+import type { ScheduledReminder } from "@/domain/reminders/scheduledReminder";
+
+import { facts, reminders } from "../database/schema/recordTables";
+import { reminderSchedule } from "../database/schema/reminderTables";
+import { findScheduledReminders } from "../reminders/findScheduledReminders";
+import type { ServiceContext } from "../serviceContext";
+
+export interface NearestEvent {
+  reminder: ScheduledReminder;
+  interests: string[];
+}
+
+const MAX_DISTANCE_DAYS = 7;
+
+/** Returns the first birthday, trip or milestone of the coming week. */
+export function findNearestEvent(
+  { database }: ServiceContext,
+  today: CalendarDate,
+): Promise<NearestEvent | null> {
+  return database.read(async (db) => {
+    const [reminder] = await findScheduledReminders(db, {
+      where: and(
+        between(reminderSchedule.occurrenceDate, today, addCalendarDays(today, MAX_DISTANCE_DAYS)),
+        inArray(reminders.kind, ["birthday", "trip", "milestone"]),
+      ),
+      orderBy: [reminderSchedule.occurrenceDate],
+      limit: 1,
+    });
+    if (!reminder) return null;
+
+    const interests = await db
+      .select({ text: facts.text })
+      .from(facts)
+      .where(and(eq(facts.personId, reminder.person.id), eq(facts.kind, "interest")))
+      .orderBy(facts.createdAt);
+    return { reminder, interests: interests.map(({ text }) => text) };
+  });
+}
