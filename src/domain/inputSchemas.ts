@@ -33,3 +33,5 @@ export const transcriptSchema = z
   .refine((text) => countCharacters(text) <= MAX_TRANSCRIPT_LENGTH, {
     error: "A note holds up to 10,000 characters. Shorten this one, or split it in two.",
   });
+
+export const typedNoteSchema = transcriptSchema.min(1, { error: "Write a few words first." });
