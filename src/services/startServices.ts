@@ -1,4 +1,5 @@
 import type { Adapters } from "./interfaces/adapters";
+import { recoverDrafts } from "./notes/recoverDrafts";
 import { removeMediaFilesOfDeletedIds } from "./records/mediaCleanup";
 import {
   createNotificationReconciler,
@@ -30,10 +31,11 @@ export async function startServices(adapters: Adapters): Promise<Services> {
     "removeMediaFilesOfDeletedIds",
     removeMediaFilesOfDeletedIds(context),
   );
+  const draftRecovery = logFailure(context, "recoverDrafts", recoverDrafts(context));
 
   async function stop(): Promise<void> {
     unsubscribe();
-    await Promise.all([notifications.stop(), sync.stop(), mediaCleanup]);
+    await Promise.all([notifications.stop(), sync.stop(), mediaCleanup, draftRecovery]);
     await context.database.close();
   }
 

@@ -5,6 +5,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { getAudioFileName } from "@/domain/records/mediaFiles";
+import { NO_REVIEW_EDITS } from "@/domain/review/reviewEdits";
 import { noteDrafts } from "@/services/database/schema/deviceTables";
 import { getSettings, updateSettings } from "@/services/settings/settings";
 import { confirmSyncLocation } from "@/services/sync/changeSyncLocation";
@@ -44,6 +45,7 @@ async function createDraft({ database, fileStore, idGenerator }: TestServices) {
       recordedOn: "2027-01-09",
       durationSec: 3,
       waveformLevels: [],
+      edits: NO_REVIEW_EDITS,
     }),
   );
 }

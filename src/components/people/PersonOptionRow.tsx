@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 
-import type { PersonSummary } from "@/domain/people/personSummary";
-import { joinCaptionParts } from "@/domain/text/formatText";
+import { formatPersonCaption, type PersonSummary } from "@/domain/people/personSummary";
 import { useDateFormatter } from "@/state/dates";
 
 import { Avatar } from "./Avatar";
@@ -13,13 +12,12 @@ interface PersonOptionRowProps extends Pick<ListRowProps, "onPress" | "trailing"
 
 /** A person in a picker, with what tells two people of the same name apart. */
 export function PersonOptionRow({ person, ...rowProps }: PersonOptionRowProps): ReactElement {
-  const { formatDate } = useDateFormatter();
-  const lastNote = person.lastNoteDate ? `Last note ${formatDate(person.lastNoteDate)}` : "No notes yet";
+  const formatter = useDateFormatter();
   return (
     <ListRow
       title={person.name}
       titleVariant="rowTitle"
-      caption={joinCaptionParts([person.howWeMet, lastNote])}
+      caption={formatPersonCaption(person, formatter)}
       leading={<Avatar person={person} size={40} />}
       {...rowProps}
     />

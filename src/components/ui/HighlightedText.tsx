@@ -9,7 +9,8 @@ import { Text, type TextProps } from "./Text";
 export interface Highlight {
   start: number;
   end: number;
-  tint: Tint;
+  /** Without it the highlight is a neutral grey. */
+  tint?: Tint;
 }
 
 interface HighlightedTextProps extends Omit<TextProps, "children"> {
@@ -25,7 +26,14 @@ export function HighlightedText({ text, highlights, ...textProps }: HighlightedT
       {highlights.map(({ start, end, tint }, index) => (
         <Fragment key={start}>
           {text.slice(highlights[index - 1]?.end ?? 0, start)}
-          <NativeText style={[styles.highlight, { backgroundColor: tints[tint], color: colors.onTint }]}>
+          <NativeText
+            style={[
+              styles.highlight,
+              tint
+                ? { backgroundColor: tints[tint], color: colors.onTint }
+                : { backgroundColor: colors.divider },
+            ]}
+          >
             {text.slice(start, end)}
           </NativeText>
         </Fragment>

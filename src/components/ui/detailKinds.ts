@@ -10,6 +10,7 @@ export const DETAIL_KINDS = {
   custom: { icon: "alarm-outline", tint: "trip" },
   keepInTouch: { icon: "chatbubbles-outline", tint: "name" },
   fact: { icon: "chatbubble-outline" },
+  nickname: { icon: "happy-outline", tint: "name" },
   howWeMet: { icon: "location-outline" },
   group: { icon: "albums-outline" },
 } satisfies Record<string, IconTileProps>;

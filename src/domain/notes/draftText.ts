@@ -1,8 +1,10 @@
 import { formatDuration } from "./formatDuration";
 import type { NoteDraft } from "./noteDraft";
 import type { DateFormatter } from "../dates/dateFormatter";
-import { joinCaptionParts } from "../text/formatText";
+import { MAX_TRANSCRIPT_LENGTH } from "../inputSchemas";
+import { formatCount, joinCaptionParts } from "../text/formatText";
 import { collapseWhitespace } from "../text/normalizeText";
+import { countCharacters } from "../validation";
 
 const PREVIEW_LENGTH = 120;
 
@@ -18,4 +20,11 @@ export function formatDraftPreview({ transcript, status }: NoteDraft): string {
   if (characters.length > PREVIEW_LENGTH) return `${characters.slice(0, PREVIEW_LENGTH).join("")}…`;
   if (characters.length > 0) return characters.join("");
   return status === "failed" ? "A recording that needs another try" : "A recording, not written out yet";
+}
+
+/** Returns "9,500 of 10,000 characters", or null while `text` is far from the limit. */
+export function formatLengthCaption(text: string): string | null {
+  const length = countCharacters(text.trim());
+  if (length < 0.9 * MAX_TRANSCRIPT_LENGTH) return null;
+  return `${length.toLocaleString("en")} of ${formatCount(MAX_TRANSCRIPT_LENGTH, "character")}`;
 }

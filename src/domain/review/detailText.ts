@@ -17,16 +17,26 @@ export const DETAIL_KIND_NAMES: Record<DetailKind, string> = {
   group: "Group",
 };
 
+export function formatAddDetailLabel(kind: DetailKind): string {
+  return `Add ${DETAIL_KIND_NAMES[kind].toLowerCase()}`;
+}
+
 /** Returns "4 Mar", "ceramics" or "Flying to Lisbon · 20 Jan". */
-export function formatDetailValue(detail: ReviewDetail, formatter: DateFormatter): string {
+function formatDetailValue(detail: ReviewDetail, formatter: DateFormatter): string {
   if (detail.kind === "birthday") return formatter.formatBirthday(detail.birthday);
-  return joinCaptionParts([detail.text, "date" in detail && detail.date && formatter.formatDate(detail.date)]);
+  return joinCaptionParts([
+    detail.text,
+    "date" in detail && detail.date && formatter.formatDate(detail.date),
+  ]);
 }
 
 /** Names the kind where the value alone would be unclear: "Birthday · 4 Mar". */
 export function formatDetailLabel(detail: ReviewDetail, formatter: DateFormatter): string {
   const needsKindName = detail.kind === "birthday" || detail.kind === "nickname";
-  return joinCaptionParts([needsKindName && DETAIL_KIND_NAMES[detail.kind], formatDetailValue(detail, formatter)]);
+  return joinCaptionParts([
+    needsKindName && DETAIL_KIND_NAMES[detail.kind],
+    formatDetailValue(detail, formatter),
+  ]);
 }
 
 /** Returns "Reminder on 19 Jan", why no reminder will fire, or null for a detail without a date. */

@@ -46,11 +46,16 @@ export function findProfileChanges(
 
 /** A birthday without a year keeps the stored year when the day and month agree. */
 function mergeBirthday(stored: Birthday | null, proposed: Birthday): Birthday {
-  return stored && proposed.year === undefined && areBirthdaysCompatible(stored, proposed) ? stored : proposed;
+  return stored && proposed.year === undefined && areBirthdaysCompatible(stored, proposed)
+    ? stored
+    : proposed;
 }
 
 /** Returns the person's fields that `details` set. */
-export function getProfileFields(details: readonly ReviewDetail[], storedBirthday: Birthday | null): Partial<Profile> {
+export function getProfileFields(
+  details: readonly ReviewDetail[],
+  storedBirthday: Birthday | null,
+): Partial<Profile> {
   const fields: Partial<Profile> = {};
   for (const detail of details.filter(isProfileDetail)) {
     if (detail.kind === "birthday") fields.birthday = mergeBirthday(storedBirthday, detail.birthday);

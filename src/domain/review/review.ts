@@ -23,7 +23,10 @@ export interface Review {
 }
 
 /** Returns the id of the person whom the user picked, in Review or with "Record about". */
-export function getChosenPersonId({ edits: { personChoice }, preselectedPersonId }: NoteDraft): string | null {
+export function getChosenPersonId({
+  edits: { personChoice },
+  preselectedPersonId,
+}: NoteDraft): string | null {
   if (!personChoice) return preselectedPersonId;
   return personChoice.type === "existing" ? personChoice.personId : null;
 }
@@ -42,12 +45,20 @@ function resolveSubject(
 }
 
 /** `chosenPerson` is the person of `getChosenPersonId`, and `matches` are those of the extracted name. */
-export function buildReview(draft: NoteDraft, chosenPerson: PersonSummary | null, matches: PersonMatches): Review {
+export function buildReview(
+  draft: NoteDraft,
+  chosenPerson: PersonSummary | null,
+  matches: PersonMatches,
+): Review {
   const { subject, candidates } = resolveSubject(draft, chosenPerson, matches);
-  const extractedDetails = draft.extraction ? uniqWith(listExtractedDetails(draft.extraction), isSameDetail) : [];
+  const extractedDetails = draft.extraction
+    ? uniqWith(listExtractedDetails(draft.extraction), isSameDetail)
+    : [];
   const editedDetails = applyDetailEdits(extractedDetails, draft.edits.detailEdits);
   const profileChanges =
-    subject?.type === "existing" ? findProfileChanges(subject.person, editedDetails, draft.edits.replacementChoices) : [];
+    subject?.type === "existing"
+      ? findProfileChanges(subject.person, editedDetails, draft.edits.replacementChoices)
+      : [];
   const details = editedDetails.filter((detail) =>
     profileChanges.every(({ proposed, isAccepted }) => isAccepted || proposed !== detail),
   );

@@ -19,9 +19,14 @@ const MIN_AVAILABLE_BYTES = 10 * 1024 ** 2;
 const STORED_LEVEL_COUNT = 48;
 
 /** Creates the draft, then starts the recorder. Returns the draft's id. */
-export async function startRecording(context: ServiceContext, preselectedPersonId: string | null): Promise<string> {
+export async function startRecording(
+  context: ServiceContext,
+  preselectedPersonId: string | null,
+): Promise<string> {
   if ((await context.fileStore.getAvailableBytes()) < MIN_AVAILABLE_BYTES) {
-    throw new UserFacingError("Your phone’s storage is full. Your notes are safe. Free up some space, then try again.");
+    throw new UserFacingError(
+      "Your phone’s storage is full. Your notes are safe. Free up some space, then try again.",
+    );
   }
   context.audioPlayer.stop();
   const draftId = await createDraft(context, { status: "recording", preselectedPersonId });
@@ -42,7 +47,11 @@ export async function attachRecordedAudio(context: ServiceContext, draftId: stri
   return Boolean(audioSizeBytes);
 }
 
-export async function finishRecording(context: ServiceContext, draftId: string, metering: Metering): Promise<void> {
+export async function finishRecording(
+  context: ServiceContext,
+  draftId: string,
+  metering: Metering,
+): Promise<void> {
   const measurements = {
     durationSec: clamp(Math.round(metering.durationSec), 1, MAX_RECORDING_DURATION_SEC),
     waveformLevels: resampleLevels(metering.levels, STORED_LEVEL_COUNT),
@@ -53,7 +62,9 @@ export async function finishRecording(context: ServiceContext, draftId: string, 
     logFailure(context, "storeMeasurements", updateDraft(context, draftId, measurements)),
   ]);
   if (!(await attachRecordedAudio(context, draftId))) {
-    throw new UserFacingError("Your phone couldn’t store that recording. Check that it has free space, then try again.");
+    throw new UserFacingError(
+      "Your phone couldn’t store that recording. Check that it has free space, then try again.",
+    );
   }
 }
 

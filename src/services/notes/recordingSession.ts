@@ -37,7 +37,10 @@ const POLL_INTERVAL_MS = 80;
 const SUBSTANTIAL_DURATION_SEC = 5;
 const INITIAL_METERING: Metering = { durationSec: 0, levels: [] };
 
-export function createRecordingSession(context: ServiceContext, preselectedPersonId: string | null): RecordingSession {
+export function createRecordingSession(
+  context: ServiceContext,
+  preselectedPersonId: string | null,
+): RecordingSession {
   const emitter = createEmitter();
   const mutex = new Mutex();
   let state: RecordingState = { status: "idle" };

@@ -1,7 +1,7 @@
 import { eq } from "drizzle-orm";
 
 import type { CalendarDate } from "@/domain/dates/calendarDate";
-import type { VisibleGroup } from "@/domain/groups/mergeSameNamedGroups";
+import { selectGroups, type VisibleGroup } from "@/domain/groups/mergeSameNamedGroups";
 import { buildReview, getChosenPersonId, type Review } from "@/domain/review/review";
 import { reduceReviewEdits, type ReviewAction } from "@/domain/review/reviewEdits";
 
@@ -20,7 +20,9 @@ export async function readReview(db: QueryRunner, draftId: string): Promise<Revi
   if (!draft || draft.status === "saved") return null;
 
   const personId = getChosenPersonId(draft);
-  const [chosenPerson = null] = personId ? await findPersonSummaries(db, { where: eq(people.id, personId) }) : [];
+  const [chosenPerson = null] = personId
+    ? await findPersonSummaries(db, { where: eq(people.id, personId) })
+    : [];
   const name = draft.extraction?.candidateName;
   const matches = name ? await findMatchingPeople(db, name) : { exact: [], similar: [] };
   return buildReview(draft, chosenPerson, matches);
@@ -30,7 +32,11 @@ export function getReview({ database }: ServiceContext, draftId: string): Promis
   return database.read((db) => readReview(db, draftId));
 }
 
-export async function editReview(context: ServiceContext, draftId: string, action: ReviewAction): Promise<void> {
+export async function editReview(
+  context: ServiceContext,
+  draftId: string,
+  action: ReviewAction,
+): Promise<void> {
   await context.database.transaction(async (db) => {
     const draft = await findDraft(db, draftId);
     if (!draft) return;
@@ -45,6 +51,6 @@ export function listSameDayGroups({ database }: ServiceContext, date: CalendarDa
   return database.read(async (db) => {
     const [person] = await findPersonSummaries(db, { limit: 1 });
     if (person?.lastNoteDate !== date) return [];
-    return (await readGroups(db)).filter(({ id }) => person.groupIds.includes(id));
+    return selectGroups(await readGroups(db), person.groupIds);
   });
 }

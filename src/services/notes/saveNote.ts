@@ -58,6 +58,7 @@ export async function saveNote(context: ServiceContext, draftId: string): Promis
     const review = await readReview(transaction.db, draftId);
     return review ? convertDraftToNote(transaction, review) : getRecord(transaction.db, "note", draftId);
   });
-  if (await getDraft(context, draftId)) await logFailure(context, "discardDraft", discardDraft(context, draftId));
+  if (await getDraft(context, draftId))
+    await logFailure(context, "discardDraft", discardDraft(context, draftId));
   return note;
 }

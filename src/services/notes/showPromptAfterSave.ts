@@ -9,7 +9,9 @@ const STORE_REVIEW_NOTE_COUNT = 3;
 
 async function needsNotificationPermission(context: ServiceContext, personId: string): Promise<boolean> {
   if ((await getPermissionStatus(context, "notifications")) !== "requestable") return false;
-  return (await context.database.read(async (db) => db.$count(reminders, eq(reminders.personId, personId)))) > 0;
+  return (
+    (await context.database.read(async (db) => db.$count(reminders, eq(reminders.personId, personId)))) > 0
+  );
 }
 
 async function requestStoreReviewOnce({ database, flagStore, systemUi }: ServiceContext): Promise<void> {

@@ -12,7 +12,10 @@ export interface TypedText {
   text: string;
 }
 
-export function createTypedDraft(context: ServiceContext, preselectedPersonId: string | null): Promise<string> {
+export function createTypedDraft(
+  context: ServiceContext,
+  preselectedPersonId: string | null,
+): Promise<string> {
   return createDraft(context, { status: "typing", preselectedPersonId });
 }
 
@@ -21,7 +24,10 @@ export function startTyping(context: ServiceContext, draftId: string): Promise<v
 }
 
 /** Stores text of any length. It runs on each keystroke, so it emits no change event. */
-export async function storeTypedText({ database }: ServiceContext, { draftId, text }: TypedText): Promise<void> {
+export async function storeTypedText(
+  { database }: ServiceContext,
+  { draftId, text }: TypedText,
+): Promise<void> {
   const condition = and(eq(noteDrafts.id, draftId), eq(noteDrafts.status, "typing"));
   await database.transaction((db) => db.update(noteDrafts).set({ transcript: text }).where(condition));
 }

@@ -32,6 +32,9 @@ export async function readRecentNames(db: QueryRunner): Promise<string[]> {
 export async function readKnownNames(db: QueryRunner, transcript: string): Promise<string[]> {
   const text = normalizeText(transcript);
   const words = uniq([WORD_PATTERN, COMPOUND_WORD_PATTERN].flatMap((pattern) => text.match(pattern) ?? []));
-  const where = or(isOneOf(personIndex.normalizedGivenName, words), isOneOf(personIndex.normalizedNickname, words));
+  const where = or(
+    isOneOf(personIndex.normalizedGivenName, words),
+    isOneOf(personIndex.normalizedNickname, words),
+  );
   return uniq([...listNames(await findPersonSummaries(db, { where })), ...(await readRecentNames(db))]);
 }

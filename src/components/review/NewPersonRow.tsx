@@ -1,0 +1,18 @@
+import type { ReactElement } from "react";
+
+import { Icon } from "../ui/Icon";
+import { IconTile } from "../ui/IconTile";
+import { ListRow } from "../ui/ListRow";
+
+export function NewPersonRow({ caption, onPress }: { caption: string; onPress(): void }): ReactElement {
+  return (
+    <ListRow
+      title="New person"
+      titleVariant="rowTitle"
+      caption={caption}
+      leading={<IconTile icon="person-add-outline" diameter={40} />}
+      trailing={<Icon name="chevron-forward" size={18} color="iconMuted" />}
+      onPress={onPress}
+    />
+  );
+}
