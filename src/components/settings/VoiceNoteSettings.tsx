@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import type { Settings } from "@/domain/settings/settings";
 import { useUpdateSettings } from "@/state/settings";
 
+import { DictationLanguageRow } from "./DictationLanguageRow";
 import { ListCard } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
 import { SectionLabel } from "../ui/SectionLabel";
@@ -14,6 +15,7 @@ export function VoiceNoteSettings({ settings }: { settings: Settings }): ReactEl
     <>
       <SectionLabel title="Voice notes" />
       <ListCard>
+        <DictationLanguageRow selectedLocale={settings.dictationLocale} />
         <SwitchRow
           title="Keep audio"
           caption="After a note is transcribed"

@@ -11,6 +11,8 @@ interface ScreenHeaderProps {
   title?: string;
   overline?: string;
   hasBackButton?: boolean;
+  /** Defaults to leaving the screen. */
+  onBack?(): void;
 }
 
 /** The children are the round buttons at the trailing edge. */
@@ -18,11 +20,12 @@ export function ScreenHeader({
   title,
   overline,
   hasBackButton,
+  onBack = navigateBack,
   children,
 }: PropsWithChildren<ScreenHeaderProps>): ReactElement {
   return (
     <View style={styles.header}>
-      {hasBackButton && <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />}
+      {hasBackButton && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
       <View style={styles.titles}>
         {overline !== undefined && (
           <Text variant="overline" color="textSecondary" numberOfLines={1}>

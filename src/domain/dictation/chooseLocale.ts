@@ -9,7 +9,7 @@ const LANGUAGE_ALIASES: Record<string, string> = { cmn: "zh" };
 /** Other languages default to the region with the same code, as in `de-DE`. */
 const DEFAULT_REGIONS: Record<string, string> = { en: "us", zh: "cn" };
 
-function parseLocale(locale: string): LocaleParts {
+export function parseLocale(locale: string): LocaleParts {
   const [language = "", ...subtags] = locale.toLowerCase().split(/[-_]/);
   return {
     language: LANGUAGE_ALIASES[language] ?? language,
