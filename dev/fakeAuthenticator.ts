@@ -17,7 +17,7 @@ export function createFakeAuthenticator(): FakeAuthenticator {
     getMethod: async () => authenticator.method,
     async authenticate(promptMessage) {
       authenticator.promptMessages.push(promptMessage);
-      return authenticator.isAuthenticationSuccessful;
+      return authenticator.method !== "none" && authenticator.isAuthenticationSuccessful;
     },
     async setContentProtected(isProtected) {
       authenticator.isContentProtected = isProtected;

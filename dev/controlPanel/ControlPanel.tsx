@@ -1,7 +1,9 @@
 import { type ReactElement, useEffect, useReducer } from "react";
 import { createRoot } from "react-dom/client";
 
+import { AuthenticationSection } from "./AuthenticationSection";
 import { CloudSection } from "./CloudSection";
+import { ContactsSection } from "./ContactsSection";
 import type { SectionProps } from "./controls";
 import { DataSection } from "./DataSection";
 import { DeviceSection } from "./DeviceSection";
@@ -26,6 +28,8 @@ function ControlPanel({ services }: SectionProps): ReactElement {
       <DeviceSection services={services} />
       <CloudSection services={services} />
       <PermissionsSection services={services} />
+      <AuthenticationSection services={services} />
+      <ContactsSection services={services} />
     </div>
   );
 }

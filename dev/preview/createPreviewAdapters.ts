@@ -9,6 +9,7 @@ import { PersistentMap } from "./PersistentMap";
 import { pickBrowserPhoto } from "./pickBrowserPhoto";
 import { createFakeAdapters, type FakeAdapters } from "../createFakeAdapters";
 import type { FakeClock } from "../fakeSystem";
+import { SAMPLE_CONTACTS } from "../sampleData/sampleContacts";
 
 /** The running services, with the controls of their fakes. */
 export type PreviewServices = Services & FakeAdapters;
@@ -29,6 +30,7 @@ export function createPreviewAdapters(): FakeAdapters & Adapters {
   const { locale, hour12 } = new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions();
   fakes.localization.setLocaleInfo({ locale, uses24HourClock: !hour12 });
   fakes.photoPicker.pickPhoto = pickBrowserPhoto;
+  fakes.contactSource.contacts = SAMPLE_CONTACTS;
   fakes.transcriber.wordDelayMs = TRANSCRIPTION_WORD_DELAY_MS;
   fakes.archiveStore.onShare = downloadArchive;
   fakes.archiveStore.onPick = pickBrowserArchives;

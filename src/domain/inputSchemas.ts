@@ -4,8 +4,13 @@ import { countCharacters, createTextSchema } from "./validation";
 
 // Each input's rules are declared here once, for both the form and the use case.
 
-export const personNameSchema = createTextSchema({ maxLength: 80, requiredMessage: "Enter a name." });
-export const nicknameSchema = createTextSchema({ maxLength: 80 });
+export const MAX_NAME_LENGTH = 80;
+
+export const personNameSchema = createTextSchema({
+  maxLength: MAX_NAME_LENGTH,
+  requiredMessage: "Enter a name.",
+});
+export const nicknameSchema = createTextSchema({ maxLength: MAX_NAME_LENGTH });
 export const howWeMetSchema = createTextSchema({ maxLength: 200 });
 export const groupNameSchema = createTextSchema({ maxLength: 40, requiredMessage: "Enter a group name." });
 export const interestSchema = createTextSchema({ maxLength: 80, requiredMessage: "Enter an interest." });

@@ -1,3 +1,4 @@
+import { removeUncommittedContactPhotos } from "./contacts/contactPhotos";
 import type { Adapters } from "./interfaces/adapters";
 import { recoverDrafts } from "./notes/recoverDrafts";
 import { removeMediaFilesOfDeletedIds } from "./records/mediaCleanup";
@@ -32,10 +33,15 @@ export async function startServices(adapters: Adapters): Promise<Services> {
     removeMediaFilesOfDeletedIds(context),
   );
   const draftRecovery = logFailure(context, "recoverDrafts", recoverDrafts(context));
+  const contactPhotoCleanup = logFailure(
+    context,
+    "removeUncommittedContactPhotos",
+    removeUncommittedContactPhotos(context),
+  );
 
   async function stop(): Promise<void> {
     unsubscribe();
-    await Promise.all([notifications.stop(), sync.stop(), mediaCleanup, draftRecovery]);
+    await Promise.all([notifications.stop(), sync.stop(), mediaCleanup, draftRecovery, contactPhotoCleanup]);
     await context.database.close();
   }
 

@@ -13,18 +13,22 @@ import { Text } from "../ui/Text";
 
 interface AvatarProps {
   person: Pick<PersonSummary, "id" | "name"> & Partial<Pick<PersonSummary, "photoId">>;
+  /** A photo that is not in the file store, such as a contact's. */
+  photoUri?: string | null;
   size?: number;
+}
+
+function AvatarImage({ uri }: { uri: string }): ReactElement {
+  return <Image source={{ uri }} accessibilityIgnoresInvertColors style={StyleSheet.absoluteFill} />;
 }
 
 function AvatarPhoto({ photoId }: { photoId: string }): ReactElement | null {
   const uri = useMediaFileUri(getPhotoFileName(photoId));
-  return uri ? (
-    <Image source={{ uri }} accessibilityIgnoresInvertColors style={StyleSheet.absoluteFill} />
-  ) : null;
+  return uri ? <AvatarImage uri={uri} /> : null;
 }
 
 /** The person's photo, or their initials on a tint while there is no photo on this device. */
-export function Avatar({ person, size = 46 }: AvatarProps): ReactElement {
+export function Avatar({ person, photoUri, size = 46 }: AvatarProps): ReactElement {
   const { colors } = useTheme();
   const appearance = {
     width: size,
@@ -43,6 +47,7 @@ export function Avatar({ person, size = 46 }: AvatarProps): ReactElement {
         {getInitials(person.name)}
       </Text>
       {person.photoId && <AvatarPhoto photoId={person.photoId} />}
+      {photoUri && <AvatarImage uri={photoUri} />}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { lightFormat } from "date-fns/lightFormat";
+import { noop } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 import { Platform } from "react-native";
 
@@ -44,7 +45,7 @@ export function ReminderTimePicker({ initialValue, onSave, onClose }: ReminderTi
         label={LABEL}
         value={value}
         onChange={setValue}
-        onDialogClose={onClose}
+        onDialogClose={noop}
       />
       <Button label="Save time" onPress={() => saveTime(value)} />
     </Sheet>

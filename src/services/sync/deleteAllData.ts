@@ -4,6 +4,7 @@ import { parseInput } from "@/domain/validation";
 
 import { readSyncState, updateSyncState } from "./syncState";
 import { confirmOwner } from "../appLock/confirmOwner";
+import { clearContactLinks } from "../contacts/contactLinks";
 import { noteDrafts } from "../database/schema/deviceTables";
 import { recordTables } from "../database/schema/recordTables";
 import { notificationLog } from "../database/schema/reminderTables";
@@ -24,6 +25,7 @@ async function eraseDatabaseContent(transaction: RecordTransaction): Promise<voi
   }
   await db.delete(noteDrafts);
   await db.delete(notificationLog);
+  await clearContactLinks(db);
 
   // A device that never had a location has no cloud copy, and must not empty a drive that it connects later.
   const { location } = await readSyncState(db);
