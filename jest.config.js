@@ -1,5 +1,9 @@
 const ES_MODULE_PACKAGES = "stemmer|double-metaphone";
-const moduleNameMapper = { "^@/(.*)$": "<rootDir>/src/$1" };
+const moduleNameMapper = {
+  // Jest's resolver does not match this package's wildcard export.
+  "^chrono-node/en$": require.resolve("chrono-node/en"),
+  "^@/(.*)$": "<rootDir>/src/$1",
+};
 
 /** Screens and device adapters run once under each platform's preset. */
 function createPlatformProject(platform) {

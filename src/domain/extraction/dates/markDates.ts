@@ -1,0 +1,88 @@
+import type { DateMention } from "./dateMention";
+import { type DateParts, matchDatePattern } from "./datePattern";
+import { DATE_RULES, type DateRule } from "./dateRules";
+import { parseWrittenDate } from "./parseWrittenDate";
+import type { Reading } from "./readNumbers";
+import type { CalendarDate } from "../../dates/calendarDate";
+import type { ExtractionInput } from "../extraction";
+import { DATE_WORD, getToken, isPunctuation, mergeTokens, type Token } from "../text/token";
+import { DATE_KEYWORDS, DURATION_UNITS, MONTHS, ORDINALS, WEEKDAYS } from "../vocabulary/dateWords";
+
+const KEYWORD_TERMS = new Set([
+  ...DATE_KEYWORDS,
+  ...MONTHS.keys(),
+  ...WEEKDAYS.keys(),
+  ...DURATION_UNITS.keys(),
+  ...ORDINALS.keys(),
+  "0",
+  "0st",
+  "0nd",
+  "0rd",
+  "0th",
+]);
+const KEYWORD_WINDOW = 5;
+const WRITTEN_DATE_TERMS = new Set(["0/0", "0/0/0", "0-0-0", "0.0.0"]);
+
+/** The value is null for a phrase that names no real day, such as "31 February". */
+type DateReading = Reading<DateMention | null>;
+
+function readSpokenDate(tokens: readonly Token[], start: number, today: CalendarDate): DateReading | null {
+  let longest: (Reading<DateParts> & { rule: DateRule }) | null = null;
+  for (const rule of DATE_RULES) {
+    const match = matchDatePattern(rule.pattern, tokens, start);
+    if (match && match.end > (longest?.end ?? start)) longest = { ...match, rule };
+  }
+  if (!longest) return null;
+  const { rule, value: parts, end } = longest;
+  const futureDate = rule.resolve({ ...parts, today, direction: 1 });
+  const pastDate = rule.resolve({ ...parts, today, direction: -1 });
+  if (!futureDate || !pastDate) return { value: null, end };
+  return {
+    value: { form: rule.form, futureDate, pastDate, hasYear: parts.year > 0, isAmbiguous: false },
+    end,
+  };
+}
+
+/** In "turns 30 March 4th", the month belongs to the number after it. */
+function isNumberBeforeDate(
+  tokens: readonly Token[],
+  index: number,
+  reading: DateReading,
+  today: CalendarDate,
+): boolean {
+  if (
+    !MONTHS.has(getToken(tokens, reading.end - 1).word) ||
+    getToken(tokens, reading.end - 2).partOfSpeech !== "NUM"
+  )
+    return false;
+  return (
+    getToken(tokens, index - 1).lemma === "turn" && readSpokenDate(tokens, reading.end - 1, today) !== null
+  );
+}
+
+function readDate(tokens: readonly Token[], index: number, input: ExtractionInput): DateReading | null {
+  const token = getToken(tokens, index);
+  if (WRITTEN_DATE_TERMS.has(token.term))
+    return { value: parseWrittenDate(token.word, input), end: index + 1 };
+  if (
+    isPunctuation(token) ||
+    !tokens.slice(index, index + KEYWORD_WINDOW).some(({ term }) => KEYWORD_TERMS.has(term))
+  )
+    return null;
+  const reading = readSpokenDate(tokens, index, input.recordedOn);
+  return reading && !isNumberBeforeDate(tokens, index, reading, input.recordedOn) ? reading : null;
+}
+
+/** Replaces each date phrase with one token that holds its resolved date. */
+export function markDates(tokens: readonly Token[], input: ExtractionInput): Token[] {
+  const markedTokens: Token[] = [];
+  let index = 0;
+  while (index < tokens.length) {
+    const reading = readDate(tokens, index, input);
+    const phrase = tokens.slice(index, reading?.end ?? index + 1);
+    if (reading?.value) markedTokens.push({ ...mergeTokens(phrase, DATE_WORD), date: reading.value });
+    else markedTokens.push(...phrase);
+    index += phrase.length;
+  }
+  return markedTokens;
+}

@@ -1,0 +1,146 @@
+import { type Detail, listDates, type LocatedDate } from "./detail";
+import type { CalendarDate } from "../../dates/calendarDate";
+import type { Extraction } from "../extraction";
+import { describeClasses } from "../model/clauseFeatures";
+import {
+  describeContext,
+  describeTagPairs,
+  describeWordPairs,
+  describeWords,
+  joinTags,
+} from "../model/contextFeatures";
+import { getPhraseVector } from "../model/lexicon";
+import {
+  type Candidate,
+  computeScore,
+  type Features,
+  type Models,
+  selectBestCandidate,
+} from "../model/linearModel";
+import type { Clause, Note } from "../text/splitClauses";
+import { getToken, isVerb, skipTokens, type Token } from "../text/token";
+import { NEGATIONS } from "../vocabulary/grammarWords";
+import { formatChip, removeDate, removeDiscourseWords, removePersonSubject } from "../wording/trimTokens";
+
+type Event = Extraction["events"][number];
+
+const MAX_WORD_COUNT = 14;
+const MIN_SCORE = -0.3;
+const TITLE_LOOKBACK_COUNT = 3;
+
+function getContentTokens(tokens: readonly Token[]): Token[] {
+  return tokens.filter(({ isContent }) => isContent);
+}
+
+function getTense(tokens: readonly Token[]): string {
+  const verb = tokens.find((token) => (isVerb(token) || token.word === "'s") && token.wordClass !== "SAY");
+  if (!verb) return "none";
+  if (!verb.isContent) return ["was", "were", "had", "did"].includes(verb.word) ? "past" : "present";
+  return verb.word === verb.lemma || /(?:s|ing)$/.test(verb.word) ? "present" : "past";
+}
+
+function describeEventDate(note: Note, { date, tokenIndex, clause }: LocatedDate): Features {
+  const previous = note.clauses[clause.index - 1];
+  const following = note.clauses.slice(clause.index + 1, clause.index + 3).flatMap(({ tokens }) => tokens);
+  const subject = note.subjects[tokenIndex];
+  const content = getContentTokens(clause.tokens);
+  const tense = getTense(clause.tokens);
+  const bareIndicators =
+    content.length > 0
+      ? []
+      : [
+          ...describeClasses("antecedent", previous?.tokens),
+          `antecedent=${previous?.subject} ${previous?.tokens.some((token) => token.date)}`,
+        ];
+  return {
+    indicators: [
+      "bias",
+      `form=${date.form}`,
+      `subject=${subject}`,
+      `tense=${tense}`,
+      `tense=${tense} ${subject}`,
+      `tense=${tense} ${date.form}`,
+      `isNegated=${clause.tokens.some(({ word }) => NEGATIONS.has(word))}`,
+      `opening=${joinTags(clause.tokens.slice(0, 3))}`,
+      `previousSubject=${previous?.subject} ${getToken(clause.tokens, 0).tag}`,
+      `link=${getToken(note.tokens, clause.start - 1).tag}`,
+      `nextLink=${getToken(note.tokens, clause.end).tag} ${tense}`,
+      ...bareIndicators,
+      ...describeClasses(`${subject}Class`, clause.tokens),
+      ...describeClasses("previous", previous?.tokens),
+      ...describeClasses("following", following),
+      ...describeWords("word", clause.tokens),
+      ...describeTagPairs("word", clause.tokens),
+      ...describeContext(note.tokens, { start: tokenIndex, end: tokenIndex + 1 }),
+    ],
+    vectors: { content: getPhraseVector(content) },
+  };
+}
+
+export function listEventCandidates(note: Note, recordedOn: CalendarDate): (Candidate & LocatedDate)[] {
+  return listDates(note.clauses)
+    .filter(({ date }) => date.futureDate >= recordedOn)
+    .map((locatedDate) => ({ ...locatedDate, features: describeEventDate(note, locatedDate) }));
+}
+
+/** Lists the clauses that may say what happens on the date: "She's having surgery, it's on the 9th". */
+export function listTitleCandidates(note: Note, dateClause: Clause): (Candidate & { clause: Clause })[] {
+  const dateClauseContentCount = Math.min(getContentTokens(dateClause.tokens).length, 3);
+  return note.clauses
+    .slice(Math.max(dateClause.index - TITLE_LOOKBACK_COUNT, 0), dateClause.index + 2)
+    .filter(({ tokens }) => tokens.some(({ isContent }) => isContent))
+    .map((clause) => {
+      const offset = clause.index - dateClause.index;
+      const indicators = [
+        `offset=${offset}`,
+        `offset=${offset} ${dateClauseContentCount}`,
+        `subject=${clause.subject}`,
+        `sameSentence=${clause.sentenceIndex === dateClause.sentenceIndex}`,
+        ...new Set(clause.tokens.map(({ tag }) => `tag=${offset === 0} ${tag}`)),
+        ...describeWords(offset === 0 ? "own" : "other", getContentTokens(clause.tokens)),
+      ];
+      return { clause, features: { indicators } };
+    });
+}
+
+/** Describes an event for the model that tells a trip from a milestone. */
+export function describeEventKind(titleClause: Clause, dateClause: Clause): Features {
+  const tokens =
+    titleClause === dateClause ? dateClause.tokens : [...titleClause.tokens, ...dateClause.tokens];
+  const firstEventWord = tokens.find(
+    ({ wordClass, word }) => wordClass === "TRAVEL" || wordClass === "MILESTONE" || word === "to",
+  );
+  return {
+    indicators: [
+      "bias",
+      `firstEventWord=${firstEventWord?.tag}`,
+      `firstContent=${getContentTokens(tokens)[0]?.lemma}`,
+      ...describeWords("word", tokens),
+      ...describeTagPairs("word", tokens),
+      ...describeWordPairs("word", tokens),
+    ],
+    vectors: { content: getPhraseVector(getContentTokens(tokens)) },
+  };
+}
+
+/** Turns "she has her driving test" into "driving test". */
+function removeEventLead(clauseTokens: readonly Token[]): readonly Token[] {
+  const tokens = removePersonSubject(removeDiscourseWords(clauseTokens));
+  const start = skipTokens(tokens, 0, ({ word }) => ["has", "have", "will", "be"].includes(word));
+  return tokens.slice(skipTokens(tokens, start, ({ term }) => ["her", "their", "the", "a"].includes(term)));
+}
+
+function createEvent(note: Note, { date, tokenIndex, clause }: LocatedDate, models: Models): Detail<Event> {
+  const titleClause =
+    selectBestCandidate(models.eventClause, listTitleCandidates(note, clause), -Infinity)?.clause ?? clause;
+  const kind = computeScore(models.trip, describeEventKind(titleClause, clause)) > 0 ? "trip" : "milestone";
+  const source = removeEventLead(titleClause.tokens);
+  const text = formatChip(removeDate(source, getToken(note.tokens, tokenIndex)), MAX_WORD_COUNT);
+  return { value: { kind, text, date: date.futureDate }, source, clauses: [titleClause, clause] };
+}
+
+export function extractEvents(note: Note, models: Models, recordedOn: CalendarDate): Detail<Event>[] {
+  return listEventCandidates(note, recordedOn)
+    .filter(({ features }) => computeScore(models.event, features) > MIN_SCORE)
+    .map((candidate) => createEvent(note, candidate, models));
+}

@@ -1,0 +1,80 @@
+import type { Detail } from "./detail";
+import type { Introduction } from "./introduction";
+import type { ClauseCandidate } from "../model/clauseFeatures";
+import { computeScore, type LinearModel } from "../model/linearModel";
+import type { Clause, Note } from "../text/splitClauses";
+import { getToken, type Token } from "../text/token";
+import { DEPENDENT_OPENERS } from "../vocabulary/chipWords";
+import { POSSESSIVES } from "../vocabulary/grammarWords";
+import { formatChip, removeDiscourseWords, removePersonSubject } from "../wording/trimTokens";
+
+const MAX_WORD_COUNT = 38;
+/** Low, because a doubtful clause is better kept than lost. */
+const MIN_SCORE = -1.6;
+
+/** Whether `clause` would be unclear, or seem to be about the person, without `previous`. */
+function isDependent(note: Note, clause: Clause, previous: Clause): boolean {
+  if (clause.index !== previous.index + 1 || clause.sentenceIndex !== previous.sentenceIndex) return false;
+  const { word } = getToken(clause.tokens, 0);
+  const continuesThirdParty =
+    clause.subject === "thirdParty" && previous.subject === "thirdParty" && !POSSESSIVES.has(word);
+  return (
+    continuesThirdParty ||
+    DEPENDENT_OPENERS.has(word) ||
+    getToken(note.tokens, clause.start - 1).word === "because"
+  );
+}
+
+function groupClauses(note: Note, clauses: readonly Clause[]): Clause[][] {
+  const groups: Clause[][] = [];
+  for (const clause of clauses) {
+    const group = groups.at(-1) ?? [];
+    const previous = group.at(-1);
+    const fitsChip = clause.end - (group[0]?.start ?? 0) <= MAX_WORD_COUNT;
+    if (previous && fitsChip && isDependent(note, clause, previous)) group.push(clause);
+    else groups.push([clause]);
+  }
+  return groups;
+}
+
+function createFact(source: readonly Token[], clauses: readonly Clause[]): Detail<string> {
+  return { value: formatChip(source, MAX_WORD_COUNT), source, clauses };
+}
+
+function createClauseFact(note: Note, clauses: readonly Clause[]): Detail<string> {
+  const start = clauses[0]?.start ?? 0;
+  const tokens = removeDiscourseWords(note.tokens.slice(start, clauses.at(-1)?.end));
+  return createFact(note.subjects[start] === "thirdParty" ? tokens : removePersonSubject(tokens), clauses);
+}
+
+/** Of "Lunch with my cousin Jo from Leeds", only the role and the origin are worth keeping. */
+function listIntroductionFacts({ clause, role, remainder }: Introduction, isUsed: boolean): Detail<string>[] {
+  const origin =
+    !isUsed && getToken(remainder, 0).word === "from" ? remainder.filter(({ date }) => !date) : [];
+  return [role, origin].map((tokens) => createFact(tokens, [clause]));
+}
+
+interface FactSources {
+  note: Note;
+  introduction: Introduction | null;
+  /** The clauses that no other field accounts for. */
+  unusedClauses: readonly ClauseCandidate[];
+}
+
+export function extractFacts(
+  { note, introduction, unusedClauses }: FactSources,
+  model: LinearModel,
+): Detail<string>[] {
+  const isIntroductionUsed = !unusedClauses.some(({ clause }) => clause === introduction?.clause);
+  const factClauses = unusedClauses
+    .filter(
+      ({ clause }) =>
+        clause !== introduction?.clause || (introduction.isNameSubject && introduction.remainder.length > 0),
+    )
+    .filter(({ features }) => computeScore(model, features) > MIN_SCORE)
+    .map(({ clause }) => clause);
+  return [
+    ...(introduction ? listIntroductionFacts(introduction, isIntroductionUsed) : []),
+    ...groupClauses(note, factClauses).map((clauses) => createClauseFact(note, clauses)),
+  ].filter(({ source }) => source.some(({ isContent }) => isContent));
+}

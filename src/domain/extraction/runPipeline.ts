@@ -1,0 +1,79 @@
+import { assembleExtraction, type Details } from "./assembleExtraction";
+import { markDates } from "./dates/markDates";
+import { mergeRestatedDates } from "./dates/mergeRestatedDates";
+import { createEmptyExtraction, type Extraction, type ExtractionInput } from "./extraction";
+import { extractBirthday } from "./fields/birthday";
+import type { Detail } from "./fields/detail";
+import { extractEvents } from "./fields/events";
+import { extractFacts } from "./fields/facts";
+import { extractFollowUps } from "./fields/followUps";
+import { suggestGroup } from "./fields/groupHint";
+import { extractHowWeMet } from "./fields/howWeMet";
+import { extractInterests } from "./fields/interests";
+import { findIntroduction } from "./fields/introduction";
+import { findKnownName } from "./fields/knownName";
+import { findName, formatName, markName } from "./fields/name";
+import { extractNickname } from "./fields/nickname";
+import { listClauseCandidates } from "./model/clauseFeatures";
+import type { Models } from "./model/linearModel";
+import { isEnglish } from "./text/isEnglish";
+import { removeFillers } from "./text/removeFillers";
+import { restorePunctuation } from "./text/restorePunctuation";
+import { type Note, splitClauses } from "./text/splitClauses";
+import type { Token } from "./text/token";
+import { tokenize } from "./text/tokenize";
+
+/** The steps that need no trained weights. */
+export function prepareTokens(input: ExtractionInput, tokens = tokenize(input.transcript)): Token[] {
+  return mergeRestatedDates(markDates(removeFillers(tokens), input));
+}
+
+function extractKnownName(
+  { transcript, knownNames = [] }: ExtractionInput,
+  tokens: readonly Token[],
+): Extraction {
+  const match = findKnownName(transcript, tokens, knownNames);
+  if (!match) return createEmptyExtraction();
+  return {
+    ...createEmptyExtraction(),
+    candidateName: match.name,
+    sourceRanges: [{ kind: "name", start: match.start, end: match.end }],
+  };
+}
+
+function extractFields(
+  note: Note,
+  { recordedOn, groupNames = [] }: ExtractionInput,
+  models: Models,
+): Omit<Details, "name"> {
+  const clauseCandidates = listClauseCandidates(note);
+  const introduction = findIntroduction(note);
+  const fields = {
+    nickname: extractNickname(note),
+    birthday: extractBirthday(note, models.birthday, recordedOn),
+    howWeMet: extractHowWeMet(note, clauseCandidates, models.howWeMet),
+    interests: extractInterests(note, models.interest),
+    followUps: extractFollowUps(note, models, recordedOn),
+    events: extractEvents(note, models, recordedOn),
+  };
+  const details: (Detail<unknown> | null)[] = Object.values(fields).flat();
+  const usedClauses = new Set(details.flatMap((detail) => detail?.clauses ?? []));
+  const unusedClauses = clauseCandidates.filter(({ clause }) => !usedClauses.has(clause));
+  return {
+    ...fields,
+    facts: extractFacts({ note, introduction, unusedClauses }, models.fact),
+    groupHint: suggestGroup({ note, introduction, setting: fields.howWeMet?.source ?? [] }, groupNames),
+  };
+}
+
+export function runPipeline(input: ExtractionInput, models: Models): Extraction {
+  const words = tokenize(input.transcript);
+  if (!isEnglish(words, input.locale)) return extractKnownName(input, words);
+
+  const tokens = prepareTokens(input, words);
+  const nameSpan = findName(tokens, models.name, input.knownNames ?? []);
+  const nameTokens = nameSpan && tokens.slice(nameSpan.start, nameSpan.end);
+  const name = nameTokens && { value: formatName(nameTokens), source: nameTokens, clauses: [] };
+  const note = splitClauses(restorePunctuation(markName(tokens, nameSpan), models));
+  return assembleExtraction({ name, ...extractFields(note, input, models) }, input.transcript);
+}

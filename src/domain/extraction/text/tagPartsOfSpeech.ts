@@ -1,0 +1,55 @@
+import englishModel from "wink-eng-lite-web-model";
+import createWinkNlp, { type ItsFunction } from "wink-nlp";
+
+const nlp = createWinkNlp(englishModel, ["pos"]);
+const dictionary = nlp.readDoc("");
+
+export interface WordAnalysis {
+  partOfSpeech: string;
+  lemma: string;
+}
+
+/** wink-nlp splits words at accented letters and mistags a lowercase "i". Offsets are preserved. */
+function simplifyText(text: string): string {
+  return text
+    .replace(/[^ -~]/g, (character) => (/[\p{L}\p{M}]/u.test(character) ? "e" : " "))
+    .replace(/\bi\b/g, "I");
+}
+
+/** True for a word of wink-nlp's dictionary, which lists most names only with a capital. */
+export function isDictionaryWord(word: string): boolean {
+  return !dictionary.isOOV(word);
+}
+
+/**
+ * wink-nlp remembers an unknown capitalized word and later tags its lowercase form differently.
+ * Masking such words keeps a result independent of the notes before it.
+ */
+function maskUnknownProperNouns(text: string): string {
+  return text.replace(/[A-Za-z]{3,}(?![a-z]|'t)/g, (word) => {
+    const lowercaseWord = word.toLowerCase();
+    return word === lowercaseWord || isDictionaryWord(lowercaseWord) ? word : "Q".padEnd(word.length, "q");
+  });
+}
+
+/** Returns the analysis of each word of `text` by its start offset. */
+export function tagPartsOfSpeech(text: string): Map<number, WordAnalysis> {
+  const simplifiedText = maskUnknownProperNouns(simplifyText(text));
+  const tokens = nlp.readDoc(simplifiedText).tokens();
+  const partsOfSpeech = tokens.out(nlp.its.pos);
+  // The declared type of `its.lemma` does not match the parameter of `out`.
+  const lemmas = tokens.out(nlp.its.lemma as ItsFunction<string>);
+  const analyses = new Map<number, WordAnalysis>();
+  let offset = 0;
+  tokens.out().forEach((value, index) => {
+    const start = simplifiedText.indexOf(value, offset);
+    if (start === -1) return;
+    offset = start + value.length;
+    const lemma = text.startsWith(value, start) ? lemmas[index] : undefined;
+    analyses.set(start, {
+      partOfSpeech: partsOfSpeech[index] ?? "X",
+      lemma: (lemma ?? text.slice(start, offset)).toLowerCase(),
+    });
+  });
+  return analyses;
+}

@@ -1,0 +1,113 @@
+import { tagPartsOfSpeech, type WordAnalysis } from "./tagPartsOfSpeech";
+import { createSymbolToken, getToken, isPunctuation, type Token } from "./token";
+import { normalizeText } from "../../text/normalizeText";
+import { getWordCluster } from "../model/lexicon";
+import {
+  ABBREVIATIONS,
+  CLITIC_EXPANSIONS,
+  FUNCTION_WORDS,
+  NEGATED_STEM_EXPANSIONS,
+} from "../vocabulary/grammarWords";
+import { getWordClass } from "../vocabulary/wordClasses";
+
+// Inner marks keep "O'Brien", "4/3/1991", "4:30" and an email address in one piece.
+const WORD_PATTERN =
+  /[$£€#@+]?[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}%+]|['@_/&](?=[\p{L}\p{N}])|\.(?=[\p{Ll}\d])|(?<=\d)[:,-](?=\d)|(?<=s)')*|&/u;
+const PUNCTUATION_PATTERN = /[.!?;\n,:()…—–]|(?<= )-+(?= )/u;
+const TOKEN_PATTERN = new RegExp(`(${WORD_PATTERN.source})|${PUNCTUATION_PATTERN.source}`, "gu");
+const CLITIC_PATTERN = /(?:n't|'(?:s|ll|m|re|ve|d))$/i;
+const SENTENCE_MARKS = ".!?;\n";
+const INFLECTIONS = ["ing", "ed", "s"];
+const GENDERLESS_TERMS = new Map(
+  Object.entries({ he: "she", him: "her", his: "her", himself: "herself", an: "a" }),
+);
+
+function normalizeWord(text: string): string {
+  if (text === "&") return "and";
+  const word = /^[A-Za-z]+$/.test(text) ? text.toLowerCase() : normalizeText(text).replace(/'$/, "");
+  return CLITIC_EXPANSIONS.get(word) ?? word;
+}
+
+function getContentTag(word: string, { partOfSpeech, lemma }: WordAnalysis): string {
+  if (partOfSpeech !== "VERB" && partOfSpeech !== "NOUN") return partOfSpeech;
+  const irregularInflection = partOfSpeech === "VERB" && word !== lemma ? "ed" : "";
+  return partOfSpeech + (INFLECTIONS.find((suffix) => word.endsWith(suffix)) ?? irregularInflection);
+}
+
+function getSeparator(transcript: string, start: number): string {
+  if (transcript[start - 1] === "-" && transcript[start - 2] !== " ") return "-";
+  return " ";
+}
+
+function createWordToken(
+  text: string,
+  word: string,
+  start: number,
+  separator: string,
+  analysis: WordAnalysis = { partOfSpeech: "X", lemma: word },
+): Token {
+  const { partOfSpeech, lemma } = analysis;
+  const isContent = !FUNCTION_WORDS.has(word);
+  const wordClass = isContent ? getWordClass(word, lemma) : null;
+  const term = isContent ? word.replace(/\d+/g, "0") : (GENDERLESS_TERMS.get(word) ?? word);
+  const tag = isContent ? (wordClass ?? getContentTag(word, analysis)) : term;
+  const cluster = isContent && term === word ? getWordCluster(word) : term;
+  return {
+    text,
+    separator,
+    start,
+    end: start + text.length,
+    word,
+    lemma,
+    partOfSpeech,
+    wordClass,
+    isContent,
+    term,
+    tag,
+    cluster,
+    date: null,
+  };
+}
+
+/** Returns one token, or two when `text` ends in a clitic. */
+function createWordTokens(
+  text: string,
+  start: number,
+  separator: string,
+  analyses: Map<number, WordAnalysis>,
+): Token[] {
+  const cliticOffset = text.includes("'") ? text.search(CLITIC_PATTERN) : -1;
+  if (cliticOffset <= 0)
+    return [createWordToken(text, normalizeWord(text), start, separator, analyses.get(start))];
+  const stem = text.slice(0, cliticOffset);
+  const clitic = text.slice(cliticOffset);
+  const cliticWord = normalizeWord(clitic);
+  const expandedStem = cliticWord === "not" ? NEGATED_STEM_EXPANSIONS.get(stem.toLowerCase()) : undefined;
+  return [
+    createWordToken(stem, expandedStem ?? normalizeWord(stem), start, separator, analyses.get(start)),
+    createWordToken(clitic, cliticWord, start + cliticOffset, "", analyses.get(start + cliticOffset)),
+  ];
+}
+
+function isAbbreviation({ text, word }: Token): boolean {
+  return ABBREVIATIONS.has(word) || /^[A-HJ-Z]$/.test(text);
+}
+
+/** Every punctuation mark becomes "," or ".", and a run of marks becomes its first. */
+export function tokenize(transcript: string): Token[] {
+  const source = transcript.replaceAll("’", "'");
+  const analyses = tagPartsOfSpeech(source);
+  const tokens: Token[] = [];
+  for (const { 0: text, 1: wordText, index: start } of source.matchAll(TOKEN_PATTERN)) {
+    const previous = getToken(tokens, tokens.length - 1);
+    if (wordText) {
+      tokens.push(...createWordTokens(text, start, getSeparator(source, start), analyses));
+    } else if (text === "." && isAbbreviation(previous) && !previous.text.endsWith(".")) {
+      tokens[tokens.length - 1] = { ...previous, text: `${previous.text}.` };
+    } else if (!isPunctuation(previous)) {
+      const word = SENTENCE_MARKS.includes(text) ? "." : ",";
+      tokens.push(createSymbolToken(word, word, start, start + 1));
+    }
+  }
+  return tokens;
+}
