@@ -69,7 +69,11 @@ export function createFakeAdapters(clock: FakeClock, createMap: MapFactory = () 
     network,
     photoPicker: createFakePhotoPicker(createFakePermission("camera", statuses)),
     recorder: createFakeRecorder(fileStore, createFakePermission("microphone", statuses)),
-    scheduler: createFakeScheduler(createFakePermission("notifications", statuses), clock),
+    scheduler: createFakeScheduler(
+      createFakePermission("notifications", statuses),
+      clock,
+      createMap("notifications"),
+    ),
     systemUi: createFakeSystemUi(),
     transcriber: createFakeTranscriber(fileStore, createFakePermission("speech", statuses)),
   };

@@ -7,6 +7,7 @@ import { ContactsSection } from "./ContactsSection";
 import type { SectionProps } from "./controls";
 import { DataSection } from "./DataSection";
 import { DeviceSection } from "./DeviceSection";
+import { NotificationsSection } from "./NotificationsSection";
 import { PermissionsSection } from "./PermissionsSection";
 import { RecordingSection } from "./RecordingSection";
 import type { PreviewServices } from "../preview/createPreviewAdapters";
@@ -27,6 +28,7 @@ function ControlPanel({ services }: SectionProps): ReactElement {
       <DataSection services={services} />
       <DeviceSection services={services} />
       <CloudSection services={services} />
+      <NotificationsSection services={services} />
       <PermissionsSection services={services} />
       <AuthenticationSection services={services} />
       <ContactsSection services={services} />

@@ -11,9 +11,12 @@ function applyFollowUp(reminder: Reminder, followUps: readonly FollowUp[]): Remi
   return [{ ...reminder, title: followUp.text, eventDate: followUp.dueDate, completedOccurrenceDate: null }];
 }
 
-function isSameSubject(reminder: Reminder, other: Reminder): boolean {
+/** Whether two reminders of one person are the same record, or duplicates made on two devices. */
+export function isSameSubject(reminder: Reminder, other: Reminder): boolean {
   if (reminder.followUpId !== null) return reminder.followUpId === other.followUpId;
-  return SINGLE_INSTANCE_KINDS.includes(reminder.kind) ? reminder.kind === other.kind : reminder === other;
+  return SINGLE_INSTANCE_KINDS.includes(reminder.kind)
+    ? reminder.kind === other.kind
+    : reminder.id === other.id;
 }
 
 /** Returns those of one person's reminders that count. Of duplicates made on two devices, that is the newest. */

@@ -76,3 +76,18 @@ export function formatReminderDates(
 export function formatInterests(interests: readonly string[]): string | null {
   return interests.length === 0 ? null : `Into ${formatList(interests.slice(0, MAX_INTEREST_COUNT))}`;
 }
+
+/** Says what remains after `reminder` is deleted. */
+export function formatDeletionEffect({ kind, title, person }: ReminderSubject): string {
+  const givenName = getGivenName(person.name);
+  switch (kind) {
+    case "birthday":
+      return `The birthday stays on ${givenName}’s page, but you won’t be reminded, this year or later.`;
+    case "followup":
+      return `“${title}” stays on ${givenName}’s page as a follow-up without a date.`;
+    case "keepInTouch":
+      return `This turns off Keep in touch for ${givenName}. You can turn it on again from their page.`;
+    default:
+      return `“${title}” will be removed. Your notes about ${givenName} stay as they are.`;
+  }
+}
