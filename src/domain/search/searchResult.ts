@@ -20,7 +20,7 @@ export interface SearchResult {
   /** Why the person matches or, when only the name does, how the user met them. */
   caption: string;
   captionRanges: TextRange[];
-  /** The date of the note that `caption` quotes. */
+  /** The date of the note whose quotation ends `caption`. */
   noteDate: CalendarDate | null;
 }
 
@@ -50,6 +50,6 @@ export function createSearchResult(
     nameRanges: findMatches(person.name),
     caption,
     captionRanges: findMatches(caption),
-    noteDate: sources.findLast(({ recordedOn }) => recordedOn)?.recordedOn ?? null,
+    noteDate: sources.at(-1)?.recordedOn ?? null,
   };
 }
