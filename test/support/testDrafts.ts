@@ -1,4 +1,5 @@
 import type { Extraction } from "@/domain/extraction/extraction";
+import { noteDrafts } from "@/services/database/schema/deviceTables";
 import { processDraft } from "@/services/notes/processDraft";
 import { finishRecording, startRecording } from "@/services/notes/recording";
 
@@ -26,4 +27,9 @@ export async function createReviewDraft(
   const draftId = await createRecordedDraft(services, "We had coffee", preselectedPersonId);
   await processDraft({ ...services, extractor: createFakeExtractor(extraction) }, draftId);
   return draftId;
+}
+
+/** Unlike `listDrafts`, it includes the drafts that the user is never offered. */
+export function readDraftRows({ database }: TestServices) {
+  return database.read((db) => db.select().from(noteDrafts));
 }
