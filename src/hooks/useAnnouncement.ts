@@ -1,9 +1,12 @@
-import { useEffect } from "react";
+import { useContext, useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 
-/** Has the screen reader speak `message` whenever it changes. */
+import { AppLockContext } from "@/state/appLock";
+
+/** Has the screen reader speak `message` whenever it changes. It is silent while the app is locked. */
 export function useAnnouncement(message: string | null | undefined): void {
+  const appLock = useContext(AppLockContext);
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message && appLock?.getStatus() !== "locked") AccessibilityInfo.announceForAccessibility(message);
+  }, [appLock, message]);
 }

@@ -1,9 +1,9 @@
 import { noop } from "es-toolkit";
 import { type ReactElement, useEffect } from "react";
-import { Keyboard } from "react-native";
+import { AccessibilityInfo, Keyboard } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { useAndroidBackHandler } from "@/hooks/useAndroidBackHandler";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useAppLock, useAuthenticationMethod } from "@/state/appLock";
 
 import { AUTHENTICATION_METHODS } from "./authenticationMethods";
@@ -16,10 +16,14 @@ const TITLE = "Afterword is locked";
 export function LockScreen(): ReactElement {
   const { requestUnlock } = useAppLock();
   const { unlockLabel, icon } = AUTHENTICATION_METHODS[useAuthenticationMethod() ?? "none"];
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
 
   useAndroidBackHandler(noop);
-  useAnnouncement(TITLE);
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(TITLE);
+  }, []);
+  // Runs again when a field behind the overlay focuses itself.
+  useEffect(() => Keyboard.dismiss(), [isKeyboardVisible]);
 
   return (
     <ScrollScreen footer={<Button label={unlockLabel} icon={icon} onPress={requestUnlock} />}>
