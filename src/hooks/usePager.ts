@@ -1,11 +1,16 @@
-import { clamp } from "es-toolkit";
+import { clamp, pick } from "es-toolkit";
 import { type RefObject, useRef, useState } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView, ScrollViewProps } from "react-native";
+
+interface PageSize {
+  width: number;
+  height: number;
+}
 
 interface Pager {
   pageIndex: number;
   /** Undefined until the first layout. */
-  pageWidth: number | undefined;
+  pageSize: PageSize | undefined;
   showPage(pageIndex: number): void;
   scrollViewProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
 }
@@ -15,7 +20,8 @@ export function usePager(pageCount: number): Pager {
   const scrollViewRef = useRef<ScrollView>(null);
   const nearestIndexRef = useRef(0);
   const [pageIndex, setPageIndex] = useState(0);
-  const [pageWidth, setPageWidth] = useState<number>();
+  const [pageSize, setPageSize] = useState<PageSize>();
+  const pageWidth = pageSize?.width;
 
   function showPage(index: number): void {
     setPageIndex(index);
@@ -32,7 +38,7 @@ export function usePager(pageCount: number): Pager {
 
   return {
     pageIndex,
-    pageWidth,
+    pageSize,
     showPage,
     scrollViewProps: {
       ref: scrollViewRef,
@@ -41,7 +47,7 @@ export function usePager(pageCount: number): Pager {
       showsHorizontalScrollIndicator: false,
       scrollEventThrottle: 16,
       onScroll: handleScroll,
-      onLayout: ({ nativeEvent }) => setPageWidth(nativeEvent.layout.width),
+      onLayout: ({ nativeEvent }) => setPageSize(pick(nativeEvent.layout, ["width", "height"])),
     },
   };
 }

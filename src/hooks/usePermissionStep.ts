@@ -38,7 +38,7 @@ export function usePermissionStep({
     };
   }
   if (download.isPending || download.isSuccess) {
-    return { statusMessage: "Your phone takes care of the download. You can carry on." };
+    return { statusMessage: "Your phone takes care of the download." };
   }
   if (downloadLocale) {
     return {
@@ -46,7 +46,7 @@ export function usePermissionStep({
         label: `Download ${formatLocaleName(downloadLocale)}`,
         onPress: () => download.mutate(downloadLocale),
       },
-      statusMessage: "Your phone needs to download your language once.",
+      statusMessage: "Your language needs one download.",
     };
   }
   return {

@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import type { ReactElement } from "react";
 
 import { describeContactMatch } from "@/domain/contacts/contactText";
@@ -18,17 +19,14 @@ interface ContactRowProps {
 export function ContactRow({ match, isSelected, onToggle }: ContactRowProps): ReactElement {
   const { formatBirthday } = useDateFormatter();
   const { id, name, nickname, birthday, photoUri } = match.contact;
+  const details = joinCaptionParts([nickname && `“${nickname}”`, birthday && formatBirthday(birthday)]);
   return (
     <ListRow
       role="checkbox"
       aria-checked={isSelected}
       title={name}
       titleVariant="rowTitle"
-      caption={joinCaptionParts([
-        nickname && `“${nickname}”`,
-        birthday && formatBirthday(birthday),
-        describeContactMatch(match),
-      ])}
+      caption={compact([details, describeContactMatch(match)]).join("\n")}
       leading={<Avatar person={{ id, name }} photoUri={photoUri} size={40} />}
       // The key stops a recycled row from animating the previous contact's mark.
       trailing={<CheckMark key={id} isChecked={isSelected} />}

@@ -23,7 +23,8 @@ const PANELS: OnboardingPanelProps[] = [
   {
     illustration: <ExtractionIllustration />,
     title: "It remembers for you",
-    message: "Names, birthdays and the little things are picked out on your phone. No typing, no account.",
+    message:
+      "Names, birthdays and the little things are picked out on your phone. No typing, no\u00A0account.",
   },
   {
     illustration: <RemindersIllustration />,
@@ -34,7 +35,7 @@ const PANELS: OnboardingPanelProps[] = [
 ];
 
 export function Introduction({ onFinish }: { onFinish(): void }): ReactElement {
-  const { pageIndex, pageWidth, showPage, scrollViewProps } = usePager(PANELS.length);
+  const { pageIndex, pageSize, showPage, scrollViewProps } = usePager(PANELS.length);
   const isLastPage = pageIndex === PANELS.length - 1;
   useAnnouncement(PANELS[pageIndex]?.title);
 
@@ -46,9 +47,9 @@ export function Introduction({ onFinish }: { onFinish(): void }): ReactElement {
         </ScreenHeader>
       }
     >
-      <ScrollView {...scrollViewProps} tabIndex={0} style={pageWidth === undefined && styles.unmeasured}>
+      <ScrollView {...scrollViewProps} tabIndex={0} style={[styles.pager, !pageSize && styles.unmeasured]}>
         {PANELS.map((panel, index) => (
-          <View key={panel.title} aria-hidden={index !== pageIndex} style={{ width: pageWidth }}>
+          <View key={panel.title} aria-hidden={index !== pageIndex} style={pageSize}>
             <OnboardingPanel {...panel} />
           </View>
         ))}
@@ -63,5 +64,6 @@ export function Introduction({ onFinish }: { onFinish(): void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  pager: { flex: 1 },
   unmeasured: { opacity: 0 },
 });

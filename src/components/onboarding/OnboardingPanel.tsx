@@ -37,6 +37,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.smallGap,
     paddingHorizontal: spacing.screenMargin,
-    paddingBottom: spacing.smallGap,
+    paddingBottom: spacing.gap,
   },
 });

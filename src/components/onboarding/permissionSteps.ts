@@ -15,7 +15,7 @@ export const PERMISSION_STEPS: PermissionStepContent[] = [
   {
     kind: "microphone",
     title: "Speak your notes",
-    message: "Afterword needs the microphone to record. It listens only after you tap the mic.",
+    message: "Afterword needs the microphone to record your notes. It listens only after you tap the mic.",
     requestLabel: "Allow microphone",
     illustration: {
       icon: "mic-outline",
@@ -27,7 +27,7 @@ export const PERMISSION_STEPS: PermissionStepContent[] = [
   {
     kind: "speech",
     title: "Turn talk into text",
-    message: "Speech recognition writes your notes down. Afterword only ever runs it on this phone.",
+    message: "Speech recognition writes your notes down. Afterword runs it on this phone, never on a server.",
     requestLabel: "Allow speech recognition",
     illustration: {
       icon: "chatbubble-ellipses-outline",
@@ -39,7 +39,8 @@ export const PERMISSION_STEPS: PermissionStepContent[] = [
   {
     kind: "notifications",
     title: "Hear in good time",
-    message: "Notifications bring your reminders, and nothing else. You choose the time of day.",
+    message:
+      "Notifications bring your reminders, and nothing else. You can choose the time of day in Settings.",
     requestLabel: "Allow notifications",
     illustration: {
       icon: "notifications-outline",

@@ -12,7 +12,7 @@ export interface ContactImportResult {
 /** Says what importing the contact would do. Null for a contact that is simply new. */
 export function describeContactMatch(match: ContactMatch): string | null {
   const { contact, person, isAmbiguous } = match;
-  if (!person) return isAmbiguous ? "This name is already here, adds another person" : null;
+  if (!person) return isAmbiguous ? "Same name as someone here, adds a new person" : null;
 
   const { nickname, birthday, photoUri } = getMissingDetails(match);
   const additions = compact([nickname && "nickname", birthday && "birthday", photoUri && "photo"]);
@@ -29,7 +29,7 @@ export function describeImportResult({ addedCount, updatedCount, failedPhotoCoun
     updatedCount > 0 && `${formatCount(updatedCount, "person", "people")} updated`,
   ]);
   return {
-    title: changes.length > 0 ? changes.join(", ") : "Everyone was already here",
+    title: changes.length > 0 ? changes.join("\n") : "Everyone was already here",
     message:
       failedPhotoCount > 0
         ? `${formatCount(failedPhotoCount, "photo")} couldn’t be copied. Everything else is saved, and it’s safe to bring the same contacts in again.`
