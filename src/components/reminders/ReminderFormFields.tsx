@@ -11,9 +11,9 @@ import {
 import { useDateFormatter } from "@/state/dates";
 import { usePersonSummary } from "@/state/personSummaries";
 
+import { ReminderKindPicker } from "./ReminderKindPicker";
 import { BirthdaySheet } from "../people/BirthdaySheet";
 import { PersonPickerSheet } from "../people/PersonPickerSheet";
-import { ChipList, ChoiceChip } from "../ui/Chip";
 import { DateField } from "../ui/DateField";
 import { FormTextField } from "../ui/FormTextField";
 import { SwitchRow } from "../ui/SwitchRow";
@@ -23,13 +23,12 @@ interface FieldProps {
   control: Control<ReminderFormValues, unknown, ReminderInput>;
 }
 
-const KIND_OPTIONS: { kind: ReminderFormValues["kind"]; label: string; placeholder?: string }[] = [
-  { kind: "followup", label: "Follow-up", placeholder: "Send the podcast" },
-  { kind: "birthday", label: "Birthday" },
-  { kind: "trip", label: "Trip", placeholder: "Flying to Lisbon" },
-  { kind: "milestone", label: "Milestone", placeholder: "Starts a new job" },
-  { kind: "custom", label: "Other", placeholder: "Book a table" },
-];
+const TITLE_PLACEHOLDERS: Partial<Record<ReminderFormValues["kind"], string>> = {
+  followup: "Like “Send the podcast”",
+  trip: "Like “Flying to Lisbon”",
+  milestone: "Like “Starts a new job”",
+  custom: "Like “Book a table”",
+};
 
 export function PersonField({
   control,
@@ -68,18 +67,7 @@ export function PersonField({
 
 export function KindField({ control }: FieldProps): ReactElement {
   const { field } = useController({ control, name: "kind" });
-  return (
-    <ChipList>
-      {KIND_OPTIONS.map(({ kind, label }) => (
-        <ChoiceChip
-          key={kind}
-          label={label}
-          isSelected={kind === field.value}
-          onPress={() => field.onChange(kind)}
-        />
-      ))}
-    </ChipList>
-  );
+  return <ReminderKindPicker value={field.value} onChange={field.onChange} />;
 }
 
 export function BirthdayField({ control }: FieldProps): ReactElement {
@@ -125,7 +113,7 @@ export function TitleAndDateFields({ control }: FieldProps): ReactElement {
         control={control}
         name="title"
         label="Title"
-        placeholder={KIND_OPTIONS.find((option) => option.kind === kind)?.placeholder}
+        placeholder={TITLE_PLACEHOLDERS[kind]}
         returnKeyType="done"
       />
       <DateField

@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingLeft: spacing.cardPadding, paddingRight: 6 },
   highlight: { position: "absolute", inset: 3, marginHorizontal: 2, borderRadius: radii.tile },
   summary: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.gap, paddingVertical: 12 },
-  texts: { flex: 1 },
+  // The text may extend into the empty edge of the options button.
+  texts: { flex: 1, marginRight: -spacing.smallGap },
   doneTitle: { textDecorationLine: "line-through" },
 });

@@ -34,7 +34,8 @@ export function formatNotificationText(
   switch (reminder.kind) {
     case "birthday":
       return {
-        title: `${headline} ${dayDistance}`,
+        title:
+          reminder.occurrenceDate < fireDate ? `${headline} (${dayDistance})` : `${headline} ${dayDistance}`,
         body: formatInterests(interests) ?? "A good moment to get in touch.",
       };
     case "keepInTouch":

@@ -45,14 +45,22 @@ export function formatReminderTitle(reminder: ReminderSubject, today: CalendarDa
     : title;
 }
 
+function isAdjacentDay(date: CalendarDate, today: CalendarDate): boolean {
+  return Math.abs(countDaysBetween(today, date)) <= 1;
+}
+
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(" ", "\u00a0");
+}
+
 function isDateInTitle({ kind, occurrenceDate }: ReminderSubject, today: CalendarDate): boolean {
-  return kind === "birthday" && Math.abs(countDaysBetween(today, occurrenceDate)) <= 1;
+  return kind === "birthday" && isAdjacentDay(occurrenceDate, today);
 }
 
 /** Returns "tomorrow", "Thu" within the next six days, or "20 Jan". */
 function formatShortDate(date: CalendarDate, today: CalendarDate, formatter: DateFormatter): string {
+  if (isAdjacentDay(date, today)) return formatDayDistance(date, today);
   const dayCount = countDaysBetween(today, date);
-  if (Math.abs(dayCount) <= 1) return formatDayDistance(date, today);
   return dayCount > 0 && dayCount < 7 ? formatter.formatWeekday(date) : formatter.formatDate(date);
 }
 
@@ -64,12 +72,15 @@ export function formatReminderDates(
 ): string {
   const { occurrenceDate, reminderDate } = reminder;
   const hasSeparateReminderDate = reminderDate > today && reminderDate !== occurrenceDate;
-  const isEventDateImplied =
-    isDateInTitle(reminder, today) || (occurrenceDate === today && !hasSeparateReminderDate);
-  return joinCaptionParts([
-    !isEventDateImplied && formatShortDate(occurrenceDate, today, formatter),
-    hasSeparateReminderDate && `reminder ${formatShortDate(reminderDate, today, formatter)}`,
-  ]);
+  if (hasSeparateReminderDate) {
+    return joinCaptionParts([
+      !isDateInTitle(reminder, today) && preventLineBreaks(formatShortDate(occurrenceDate, today, formatter)),
+      preventLineBreaks(`reminder ${formatShortDate(reminderDate, today, formatter)}`),
+    ]);
+  }
+  if (occurrenceDate === today || isDateInTitle(reminder, today)) return "";
+  if (isAdjacentDay(occurrenceDate, today)) return formatDayDistance(occurrenceDate, today);
+  return preventLineBreaks(formatter.formatWeekdayDate(occurrenceDate));
 }
 
 /** Returns "Into vinyl and trail running", or null without `interests`. */

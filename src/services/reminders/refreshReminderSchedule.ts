@@ -1,6 +1,8 @@
 import { gt, lte, or } from "drizzle-orm";
-import { uniq } from "es-toolkit";
+import { isEqual, uniq } from "es-toolkit";
 import { z } from "zod";
+
+import { calendarDateSchema, toCalendarDate } from "@/domain/dates/calendarDate";
 
 import { updateReminderSchedule } from "./updateReminderSchedule";
 import type { QueryRunner } from "../database/database";
@@ -10,16 +12,20 @@ import { reminderSchedule } from "../database/schema/reminderTables";
 import type { ServiceContext } from "../serviceContext";
 import { readSettings } from "../settings/settings";
 
-const SCHEDULE_INPUTS_KEY = "reminderScheduleInputs";
+const SCHEDULE_STATE_KEY = "reminderSchedule";
 
-/** Stores the inputs that every row depends on, and returns whether they differ from the stored ones. */
-async function updateScheduleInputs(db: QueryRunner, timeZone: string, now: Date): Promise<boolean> {
+const scheduleStateSchema = z.object({ timingKey: z.string(), date: calendarDateSchema }).optional();
+
+/** Stores the inputs that all rows share, and returns whether their change makes every row stale. */
+async function updateScheduleState(db: QueryRunner, timeZone: string, now: Date): Promise<boolean> {
   const { birthdayLeadDays, reminderTime } = await readSettings(db);
   // The offset is included because the JavaScript engine can adopt a new `timeZone` later than the system.
-  const inputs = [timeZone, now.getTimezoneOffset(), birthdayLeadDays, reminderTime].join(" ");
-  if (inputs === (await readDeviceState(db, SCHEDULE_INPUTS_KEY, z.string().optional()))) return false;
-  await writeDeviceState(db, SCHEDULE_INPUTS_KEY, inputs);
-  return true;
+  const timingKey = [timeZone, now.getTimezoneOffset(), birthdayLeadDays, reminderTime].join(" ");
+  const state = { timingKey, date: toCalendarDate(now) };
+  const previousState = await readDeviceState(db, SCHEDULE_STATE_KEY, scheduleStateSchema);
+  if (!isEqual(state, previousState)) await writeDeviceState(db, SCHEDULE_STATE_KEY, state);
+  // An event that seemed over on a later date has no row left that could be found stale.
+  return timingKey !== previousState?.timingKey || state.date < previousState.date;
 }
 
 async function findStalePersonIds(db: QueryRunner, now: Date): Promise<string[]> {
@@ -42,7 +48,7 @@ export async function refreshReminderSchedule(context: ServiceContext): Promise<
   const { timeZone } = context.localization.getLocaleInfo();
   const hasChanged = await context.database.transaction(async (db) => {
     const now = context.clock.now();
-    const personIds = (await updateScheduleInputs(db, timeZone, now))
+    const personIds = (await updateScheduleState(db, timeZone, now))
       ? await findPersonIdsWithReminders(db)
       : await findStalePersonIds(db, now);
     if (personIds.length === 0) return false;
