@@ -57,7 +57,7 @@ export function createFakeArchiveStore(fileStore: FakeFileStore): FakeArchiveSto
       return files.map((file) => ({
         name: file.name,
         sizeBytes: file.bytes.byteLength,
-        readBytes: async () => file.bytes,
+        readBytes: async (offset, length) => file.bytes.slice(offset, offset + length),
         dispose: async () => void temporaryFiles.delete(file),
       }));
     },

@@ -12,7 +12,6 @@ import { logger } from "./logger";
 
 /** On Android `shareAsync` resolves when the receiving activity closes, which can precede its upload. */
 export const ANDROID_SHARE_RETENTION_MS = millisecondsInHour;
-const READ_CHUNK_BYTES = 1024 ** 2;
 
 async function deleteFile(file: File): Promise<void> {
   if (file.exists) file.delete();
@@ -24,15 +23,11 @@ function scheduleDeletion(file: File): void {
   }, ANDROID_SHARE_RETENTION_MS);
 }
 
-/** `File.bytes()` would hold the whole archive in Android's Java heap, whose limit can be under 250 MB. */
-function readInChunks(file: File): Uint8Array {
-  const bytes = new Uint8Array(file.size);
+function readRange(file: File, offset: number, length: number): Uint8Array {
   const handle = file.open(FileMode.ReadOnly);
   try {
-    for (let offset = 0; offset < bytes.byteLength; offset += READ_CHUNK_BYTES) {
-      bytes.set(handle.readBytes(READ_CHUNK_BYTES), offset);
-    }
-    return bytes;
+    handle.offset = offset;
+    return handle.readBytes(length);
   } finally {
     handle.close();
   }
@@ -61,17 +56,18 @@ function createArchiveWriter(file: File): ArchiveWriter {
 
 async function createPickedArchive(asset: DocumentPickerAsset, copy: File): Promise<PickedArchive> {
   const source = new File(asset.uri);
-  const sizeBytes = asset.size ?? source.size;
   // iOS returns a copy in the app's inbox. Android returns the user's own document, which may not be seekable.
   const isInboxCopy = Platform.OS === "ios";
-  if (isInboxCopy) await source.move(copy, { overwrite: true });
+  const createCopy = once(() => (isInboxCopy ? source.move(copy) : source.copy(copy)));
+  // A document with a known size is copied on the first read, so an oversized one is never copied.
+  if (isInboxCopy || !asset.size) await createCopy();
 
   return {
     name: asset.name,
-    sizeBytes,
-    async readBytes() {
-      if (!isInboxCopy && !copy.exists) await source.copy(copy);
-      return readInChunks(copy);
+    sizeBytes: asset.size || copy.size,
+    async readBytes(offset, length) {
+      await createCopy();
+      return readRange(copy, offset, length);
     },
     dispose: () => deleteFile(copy),
   };

@@ -1,6 +1,6 @@
 import { UserFacingError } from "../errors";
 
-/** Applies to an archive's packed and unpacked size, because jszip holds the whole archive in memory. */
+/** Applies to both the packed and the unpacked size of an archive. */
 export const MAX_ARCHIVE_BYTES = 500_000_000;
 
 const MESSAGES = {

@@ -86,6 +86,14 @@ function linkToNewIds(
   return record === local.record ? local : ({ type: local.type, record } as TypedRecord);
 }
 
+function remapIds(backup: TypedRecord, targetIds: ReadonlyMap<string, string>): TypedRecord {
+  const id = targetIds.get(backup.record.id) ?? backup.record.id;
+  const originalId = getOriginalId(backup);
+  const restoredFromId = id === originalId ? null : originalId;
+  const record = { ...backup.record, ...remapReferences(backup, targetIds), id, restoredFromId };
+  return { type: backup.type, record } as TypedRecord;
+}
+
 /** Merges a backup into the local records, with its original timestamps. A deleted id is never used again. */
 export function planRestore(
   backupRecords: readonly TypedRecord[],
@@ -94,24 +102,15 @@ export function planRestore(
 ): RestorePlan {
   const { targetIds, deletedRecords } = matchRecords(backupRecords, local);
   const newIds = new Map(includeDeleted ? deletedRecords.map(({ record }) => [record.id, generateId()]) : []);
-  for (const [id, newId] of newIds) targetIds.set(id, newId);
-
-  function remapRecord(backup: TypedRecord, id: string): TypedRecord {
-    const originalId = getOriginalId(backup);
-    const identity = { id, restoredFromId: id === originalId ? null : originalId };
-    const record = { ...backup.record, ...remapReferences(backup, targetIds), ...identity };
-    return { type: backup.type, record } as TypedRecord;
-  }
+  const finalIds = new Map([...targetIds, ...newIds]);
 
   const plan: RestorePlan = { recordsToStore: [], resultsByBackupId: new Map() };
   for (const backup of backupRecords) {
-    const targetId = targetIds.get(backup.record.id);
-    if (targetId === undefined) continue;
-    const localRecord = local.recordsById.get(targetId);
-    const remapped = remapRecord(backup, targetId);
-    const result = localRecord
-      ? linkToNewIds(mergeRecordVersions(localRecord, remapped), backup, newIds, timestamp)
-      : remapped;
+    const finalId = finalIds.get(backup.record.id);
+    if (finalId === undefined) continue;
+    const localRecord = local.recordsById.get(finalId);
+    const merged = localRecord && mergeRecordVersions(localRecord, remapIds(backup, targetIds));
+    const result = merged ? linkToNewIds(merged, backup, newIds, timestamp) : remapIds(backup, finalIds);
     if (result !== localRecord) plan.recordsToStore.push(result);
     plan.resultsByBackupId.set(backup.record.id, result);
   }

@@ -1,6 +1,7 @@
 import { getMediaFile } from "../records/mediaFiles";
 import type { TypedRecord } from "../records/records";
 
+/** jszip holds all entries of an archive in memory while it writes them. */
 const MAX_PART_MEDIA_BYTES = 250_000_000;
 /** jszip cannot write more than 65,535 entries. */
 const MAX_PART_MEDIA_COUNT = 20_000;
@@ -13,13 +14,13 @@ export interface BackupPart {
 }
 
 /** Always returns at least one group, which may be empty. */
-export function groupMediaOwners(mediaOwners: readonly TypedRecord[]): TypedRecord[][] {
+function groupMediaOwners(mediaOwners: readonly TypedRecord[], maxMediaBytes: number): TypedRecord[][] {
   let group: TypedRecord[] = [];
   let groupBytes = 0;
   const groups = [group];
   for (const owner of mediaOwners) {
     const sizeBytes = getMediaFile(owner)?.sizeBytes ?? 0;
-    if (groupBytes + sizeBytes > MAX_PART_MEDIA_BYTES || group.length === MAX_PART_MEDIA_COUNT) {
+    if (groupBytes + sizeBytes > maxMediaBytes || group.length === MAX_PART_MEDIA_COUNT) {
       group = [];
       groupBytes = 0;
       groups.push(group);
@@ -39,8 +40,12 @@ function selectParents(records: readonly TypedRecord[], children: readonly Typed
  * The first part holds every record. A further part repeats the records of its media, their people and the
  * groups, so that it can be restored before the first.
  */
-export function splitIntoParts(records: TypedRecord[], mediaOwners: readonly TypedRecord[]): BackupPart[] {
-  return groupMediaOwners(mediaOwners).map((group, index) => ({
+export function splitIntoParts(
+  records: TypedRecord[],
+  mediaOwners: readonly TypedRecord[],
+  maxMediaBytes = MAX_PART_MEDIA_BYTES,
+): BackupPart[] {
+  return groupMediaOwners(mediaOwners, maxMediaBytes).map((group, index) => ({
     records: index === 0 ? records : selectParents(records, group).concat(group),
     mediaOwners: group,
   }));

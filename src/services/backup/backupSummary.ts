@@ -4,8 +4,8 @@ import { partition, sumBy } from "es-toolkit";
 import type { BackupContents } from "@/domain/backup/backupContents";
 import { getAudioFileName, getPhotoFileName } from "@/domain/records/mediaFiles";
 
-import { noteDrafts } from "../database/schema/deviceTables";
 import { notes, people, photos, reminders } from "../database/schema/recordTables";
+import { listDrafts } from "../notes/drafts";
 import type { ServiceContext } from "../serviceContext";
 
 export interface BackupSummary extends BackupContents {
@@ -17,9 +17,10 @@ export interface BackupSummary extends BackupContents {
 }
 
 /** Counts what a backup would hold, and what it would leave out. */
-export async function getBackupSummary({ database, fileStore }: ServiceContext): Promise<BackupSummary> {
-  const fileNames = new Set(await fileStore.listNames());
-  return database.read(async (db) => {
+export async function getBackupSummary(context: ServiceContext): Promise<BackupSummary> {
+  const fileNames = new Set(await context.fileStore.listNames());
+  const drafts = await listDrafts(context);
+  return context.database.read(async (db) => {
     const [recordings, missingRecordings] = partition(
       await db
         .select({ id: notes.id, sizeBytes: notes.audioSizeBytes })
@@ -40,7 +41,7 @@ export async function getBackupSummary({ database, fileStore }: ServiceContext):
       recordingBytes: sumBy(recordings, ({ sizeBytes }) => sizeBytes ?? 0),
       missingRecordingCount: missingRecordings.length,
       missingPhotoCount: missingPhotos.length,
-      draftCount: await db.$count(noteDrafts),
+      draftCount: drafts.length,
     };
   });
 }

@@ -6,30 +6,30 @@ import { getMediaFile, type MediaFile } from "@/domain/records/mediaFiles";
 
 import { assertFreeSpace, hasMediaFile } from "./localMedia";
 import { createByteCounter, type ProgressReporter, scaleProgress } from "./progress";
-import { openArchive, type VerifiedArchive } from "./readArchive";
+import type { VerifiedArchive } from "./verifyArchive";
+import type { ZipEntry } from "./zipEntries";
+import { readEntry } from "./zipReader";
 import { removeMediaFilesOfDeletedIds } from "../records/mediaCleanup";
 import { logFailure, type ServiceContext } from "../serviceContext";
 
 interface MediaCopy {
-  sourcePath: string;
+  entry: ZipEntry;
   target: MediaFile;
 }
 
 async function findMissingMedia(
   context: ServiceContext,
-  { manifest, records }: VerifiedArchive,
+  { records, mediaEntries }: VerifiedArchive,
   { resultsByBackupId }: RestorePlan,
 ): Promise<MediaCopy[]> {
-  const mediaPaths = new Set(manifest.mediaPaths);
   const copies: MediaCopy[] = [];
   for (const typedRecord of records) {
     const source = getMediaFile(typedRecord);
+    const entry = source && mediaEntries.get(getMediaPath(source));
     const result = resultsByBackupId.get(typedRecord.record.id);
     // `target` is missing when the record stays deleted, or when a newer version has no audio.
     const target = result && getMediaFile(result);
-    if (source && target && mediaPaths.has(getMediaPath(source)) && !(await hasMediaFile(context, target))) {
-      copies.push({ sourcePath: getMediaPath(source), target });
-    }
+    if (entry && target && !(await hasMediaFile(context, target))) copies.push({ entry, target });
   }
   return copies;
 }
@@ -43,10 +43,9 @@ async function copyMedia(
   const totalBytes = sumBy(copies, ({ target }) => target.sizeBytes);
   await assertFreeSpace(context, totalBytes);
   const countBytes = createByteCounter(totalBytes, reportProgress);
-  const { zip, getEntry } = await openArchive(file);
   try {
-    for (const { sourcePath, target } of copies) {
-      await context.fileStore.writeBytes(target.name, await zip.readEntry(getEntry(sourcePath)));
+    for (const { entry, target } of copies) {
+      await context.fileStore.writeBytes(target.name, await readEntry(file, entry));
       await countBytes(target.sizeBytes);
     }
   } finally {

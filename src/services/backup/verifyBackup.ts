@@ -8,7 +8,7 @@ import { getMediaFile } from "@/domain/records/mediaFiles";
 import type { TypedRecord } from "@/domain/records/records";
 
 import { createProgressReporter, scaleProgress, type TaskOptions } from "./progress";
-import { type VerifiedArchive, verifyArchive } from "./readArchive";
+import { type VerifiedArchive, verifyArchive } from "./verifyArchive";
 import type { PickedArchive } from "../interfaces/archiveStore";
 
 /** One or more parts of a backup. It holds the records, and no media. */

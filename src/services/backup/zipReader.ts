@@ -1,22 +1,13 @@
 import { buf as computeCrc32 } from "crc-32";
 import { sumBy } from "es-toolkit";
-import JSZip from "jszip";
+import { Inflate } from "fflate";
 
 import { ArchiveError, MAX_ARCHIVE_BYTES } from "@/domain/backup/archiveError";
-import { readCentralDirectory, type ZipEntry } from "@/domain/backup/centralDirectory";
 
-declare module "jszip" {
-  // jszip documents this method, but its type declarations omit it.
-  interface JSZipObject {
-    internalStream(type: "uint8array"): JSZipStreamHelper<Uint8Array>;
-  }
-}
+import { listZipEntries, readPackedBytes, type ZipEntry } from "./zipEntries";
+import type { PickedArchive } from "../interfaces/archiveStore";
 
-export interface ZipReader {
-  /** By path, with `/` as the separator. */
-  entries: ReadonlyMap<string, ZipEntry>;
-  readEntry(entry: ZipEntry): Promise<Uint8Array>;
-}
+const INFLATE_CHUNK_BYTES = 16 * 1024;
 
 function splitPath({ name }: ZipEntry): string[] {
   return name.split(/[/\\]/).filter((segment) => segment !== ".");
@@ -24,54 +15,48 @@ function splitPath({ name }: ZipEntry): string[] {
 
 function hasUnsafePath(entry: ZipEntry): boolean {
   const segments = splitPath(entry);
-  return segments.includes("..") || (segments[0] === "" && entry.unpackedBytes > 0);
+  const isAbsolute = segments[0] === "";
+  // Some tools add an empty entry named "/".
+  return segments.includes("..") || (isAbsolute && entry.unpackedBytes > 0);
 }
 
-/** Stops at `expectedBytes`, so an entry that understates its size cannot exhaust the memory. */
-function unpackFile(file: JSZip.JSZipObject, expectedBytes: number): Promise<Uint8Array> {
-  const bytes = new Uint8Array(expectedBytes);
-  const stream = file.internalStream("uint8array");
-  let offset = 0;
-  return new Promise((resolve, reject) => {
-    stream
-      .on("data", (chunk) => {
-        if (offset + chunk.byteLength > expectedBytes) {
-          stream.pause();
-          reject(new ArchiveError("corrupt"));
-          return;
-        }
-        bytes.set(chunk, offset);
-        offset += chunk.byteLength;
-      })
-      .on("error", (cause) => reject(new ArchiveError("corrupt", { cause })))
-      .on("end", () => resolve(bytes))
-      .resume();
+/** Stops at `expectedLength`, so an entry that understates its size cannot exhaust the memory. */
+function inflateBytes(packedBytes: Uint8Array, expectedLength: number): Uint8Array {
+  const bytes = new Uint8Array(expectedLength);
+  let length = 0;
+  const inflater = new Inflate((chunk) => {
+    // Throws a RangeError when the chunk does not fit.
+    bytes.set(chunk, length);
+    length += chunk.byteLength;
   });
-}
-
-export async function readVerifiedEntry(zip: ZipReader, entry: ZipEntry): Promise<Uint8Array> {
-  const bytes = await zip.readEntry(entry);
-  if (computeCrc32(bytes) !== entry.crc32) throw new ArchiveError("corrupt");
+  try {
+    for (let start = 0; start < packedBytes.byteLength; start += INFLATE_CHUNK_BYTES) {
+      const end = start + INFLATE_CHUNK_BYTES;
+      inflater.push(packedBytes.subarray(start, end), end >= packedBytes.byteLength);
+    }
+  } catch (cause) {
+    throw new ArchiveError("corrupt", { cause });
+  }
   return bytes;
 }
 
-/** Throws an `ArchiveError` for an invalid, unsafe or oversized zip file, without unpacking any entry. */
-export async function openZip(bytes: Uint8Array): Promise<ZipReader> {
-  const entries = readCentralDirectory(bytes);
+/** Returns the entries by path, with `/` as the separator. It refuses an unsafe or oversized file unread. */
+export async function readZipIndex(file: PickedArchive): Promise<Map<string, ZipEntry>> {
+  if (file.sizeBytes > MAX_ARCHIVE_BYTES) throw new ArchiveError("tooLarge");
+  const entries = await listZipEntries(file);
   if (entries.some(hasUnsafePath)) throw new ArchiveError("unsafePath");
   if (sumBy(entries, (entry) => entry.unpackedBytes) > MAX_ARCHIVE_BYTES) throw new ArchiveError("tooLarge");
+  return new Map(entries.map((entry) => [splitPath(entry).join("/"), entry]));
+}
 
-  const zip = await JSZip.loadAsync(bytes).catch((cause: unknown) => {
-    throw new ArchiveError("corrupt", { cause });
-  });
-  const filesByName = new Map(Object.values(zip.files).map((file) => [file.unsafeOriginalName, file]));
+export async function readEntry(file: PickedArchive, entry: ZipEntry): Promise<Uint8Array> {
+  const packedBytes = await readPackedBytes(file, entry);
+  return entry.isCompressed ? inflateBytes(packedBytes, entry.unpackedBytes) : packedBytes;
+}
 
-  return {
-    entries: new Map(entries.map((entry) => [splitPath(entry).join("/"), entry])),
-    async readEntry({ name, unpackedBytes }) {
-      const file = filesByName.get(name);
-      if (!file) throw new ArchiveError("corrupt");
-      return unpackFile(file, unpackedBytes);
-    },
-  };
+export async function readVerifiedEntry(file: PickedArchive, entry: ZipEntry): Promise<Uint8Array> {
+  const bytes = await readEntry(file, entry);
+  if (bytes.byteLength !== entry.unpackedBytes || computeCrc32(bytes) !== entry.crc32)
+    throw new ArchiveError("corrupt");
+  return bytes;
 }

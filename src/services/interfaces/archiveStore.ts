@@ -10,7 +10,7 @@ export interface ArchiveWriter {
 export interface PickedArchive {
   name: string;
   sizeBytes: number;
-  readBytes(): Promise<Uint8Array>;
+  readBytes(offset: number, length: number): Promise<Uint8Array>;
   /** Deletes the app's temporary copy, never the user's file. */
   dispose(): Promise<void>;
 }
