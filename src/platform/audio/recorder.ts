@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import { clamp } from "es-toolkit";
 import {
   AudioModule,
@@ -12,7 +13,6 @@ import {
 import { File } from "expo-file-system";
 import { Platform } from "react-native";
 
-import { UserFacingError } from "@/domain/errors";
 import type { FileStore } from "@/services/interfaces/fileStore";
 import type { Recorder, RecorderStatus } from "@/services/interfaces/recorder";
 
@@ -62,6 +62,8 @@ async function releaseRecorder(nativeRecorder: AudioRecorder): Promise<void> {
 }
 
 export function createRecorder(fileStore: FileStore): Recorder {
+  // The audio mode is global, so the cleanup of one recording would end the next one if they overlapped.
+  const mutex = new Mutex();
   let recording: Recording | null = null;
 
   async function startRecording(fileName: string): Promise<void> {
@@ -105,7 +107,7 @@ export function createRecorder(fileStore: FileStore): Recorder {
       const hasAudio = await finalizeFile(nativeRecorder);
       if (!hasAudio) {
         temporaryFile.delete();
-        throw new UserFacingError("Your phone didn't record any sound. Please try again.");
+        throw new Error(`The recording has no audio track: fileName=${fileName}`);
       }
       const destination = new File(fileStore.getUri(fileName));
       destination.parentDirectory.create({ idempotent: true });
@@ -117,8 +119,8 @@ export function createRecorder(fileStore: FileStore): Recorder {
 
   return {
     permission: createPermission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync),
-    startRecording,
+    startRecording: (fileName) => mutex.runExclusive(() => startRecording(fileName)),
     getStatus,
-    stopRecording,
+    stopRecording: () => mutex.runExclusive(stopRecording),
   };
 }
