@@ -18,6 +18,10 @@ scene("person detail", async ({ app, openScene, capture }) => {
   await openPerson(app, "Lena");
   await capture("person");
 
+  await clickButton(app, /^Coming up/);
+  await capture("person-coming-up");
+  await clickButton(app, "Close");
+
   await clickButton(app, /^Edit Send the podcast/);
   await capture("person-follow-up");
   await clickButton(app, "Close");

@@ -5,7 +5,12 @@ import { findTypedRecords } from "@/services/records/readRecords";
 
 import { createTestServices, type TestServices } from "../support/createTestServices";
 import { pressButton, renderApp, user } from "../support/renderApp";
-import { createTestFollowUp, createTestNote, createTestPerson, createTestReminder } from "../support/testRecords";
+import {
+  createTestFollowUp,
+  createTestNote,
+  createTestPerson,
+  createTestReminder,
+} from "../support/testRecords";
 
 const MISSING_PERSON_TITLE = "This person is no longer in Afterword";
 
@@ -69,7 +74,9 @@ describe("birthday", () => {
 
     expect(await screen.findByRole("button", { name: "Birthday, 5 Jun, in 147 days" })).toBeOnTheScreen();
     await waitFor(() =>
-      expect(services.scheduler.getScheduledNotifications()).toMatchObject([{ title: expect.not.stringContaining("39") }]),
+      expect(services.scheduler.getScheduledNotifications()).toMatchObject([
+        { title: expect.not.stringContaining("39") },
+      ]),
     );
   });
 });
@@ -80,7 +87,12 @@ describe("deleting a person", () => {
     const records = [
       await createTestNote(services, { personId }),
       await createTestNote(services, { personId }),
-      await createTestReminder(services, { personId, kind: "trip", title: "Lisbon", eventDate: "2027-01-20" }),
+      await createTestReminder(services, {
+        personId,
+        kind: "trip",
+        title: "Lisbon",
+        eventDate: "2027-01-20",
+      }),
     ];
     await openPerson({ services, personId });
     await waitForNotificationCount(services, 1);
@@ -158,6 +170,17 @@ describe("the person form", () => {
     expect(await screen.findByRole("heading", { name: "Lena Fischer" })).toBeOnTheScreen();
   });
 
+  test("removes a birthday", async () => {
+    await openPerson(await createLena({ birthday: { day: 4, month: 3 } }));
+
+    await pressButton("Edit");
+    await pressButton("Birthday, 4 Mar");
+    await pressButton("Remove birthday");
+    await pressButton("Save");
+
+    expect(await screen.findByRole("button", { name: "Add birthday" })).toBeOnTheScreen();
+  });
+
   test("asks before it drops unsaved changes", async () => {
     await openPerson(await createLena());
 
@@ -184,7 +207,9 @@ describe("corrections", () => {
 
     await pressButton("Undo");
 
-    expect(await screen.findByRole("checkbox", { name: "Send the podcast", checked: false })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole("checkbox", { name: "Send the podcast", checked: false }),
+    ).toBeOnTheScreen();
   });
 
   test("a tick can be undone from the done follow-ups", async () => {
@@ -193,7 +218,9 @@ describe("corrections", () => {
     await pressButton("1 done");
     await pressOption("checkbox", "Send the podcast");
 
-    expect(await screen.findByRole("checkbox", { name: "Send the podcast", checked: false })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole("checkbox", { name: "Send the podcast", checked: false }),
+    ).toBeOnTheScreen();
   });
 
   test("a fact can be edited", async () => {

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { formatDayDistance } from "@/domain/dates/dateFormatter";
@@ -46,7 +45,7 @@ export function ComingUpTile({ detail, onOpenSheet }: ComingUpTileProps): ReactE
       overline={joinCaptionParts(["Coming up", laterEvents.length > 0 && `+${laterEvents.length}`])}
       title={title}
       caption={joinCaptionParts([formatDate(occurrenceDate), formatDayDistance(occurrenceDate, today)])}
-      onPress={() => router.dismissTo("/reminders")}
+      onPress={() => onOpenSheet("upcomingEvents")}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { getPhotoId, type PersonDetail } from "@/domain/people/personDetail";
+import { getPhotoId, type PersonDetail, selectUpcomingEvents } from "@/domain/people/personDetail";
 import { formatDeletionWarning } from "@/domain/people/personDetailText";
 import type { MergePeopleInput } from "@/services/people/mergePeople";
 import { useUpdatePerson } from "@/state/personDetail";
@@ -9,12 +9,13 @@ import { useShowToast } from "@/state/toasts";
 import { PauseSheet } from "./PauseSheet";
 import { type PersonMenuOption, PersonMenuSheet } from "./PersonMenuSheet";
 import { PhotoSheets } from "./PhotoSheets";
+import { UpcomingEventsSheet } from "./UpcomingEventsSheet";
 import { MergeSheet } from "../merge/MergeSheet";
 import { KeepInTouchSheet } from "../reminders/KeepInTouchSheet";
 import { ReminderSheet } from "../reminders/ReminderSheet";
 import { ConfirmSheet } from "../ui/sheets/ConfirmSheet";
 
-export type PersonSheetName = "menu" | "addReminder" | PersonMenuOption;
+export type PersonSheetName = "menu" | "addReminder" | "upcomingEvents" | PersonMenuOption;
 
 export interface PersonSheetsProps {
   detail: PersonDetail;
@@ -62,6 +63,12 @@ export function PersonSheets({
           onClose={closeSheet}
         />
       )}
+      <UpcomingEventsSheet
+        events={selectUpcomingEvents(detail)}
+        isOpen={sheetName === "upcomingEvents"}
+        onAdd={() => onChange("addReminder")}
+        onClose={closeSheet}
+      />
       <PhotoSheets
         personId={person.id}
         hasPhoto={getPhotoId(detail) !== null}
