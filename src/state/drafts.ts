@@ -1,7 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 
 import type { NoteDraft } from "@/domain/notes/noteDraft";
-import { findDownloadableDictationLocale } from "@/services/notes/dictationLocale";
 import { discardDraft, listDrafts } from "@/services/notes/drafts";
 import { resetTranscription } from "@/services/notes/processDraft";
 import { createTypedDraft, startTyping } from "@/services/notes/typedDrafts";
@@ -28,18 +27,4 @@ export function useResetTranscription(): ServiceMutation<string> {
 
 export function useDiscardDraft(): ServiceMutation<string> {
   return useServiceMutation(discardDraft);
-}
-
-export function useDownloadableDictationLocale(): string | null | undefined {
-  const services = useServices();
-  return useQuery({
-    queryKey: ["downloadableDictationLocale"],
-    queryFn: () => findDownloadableDictationLocale(services),
-    // A phone without a recognizer rejects the call, and the user must still be able to type.
-    throwOnError: false,
-  }).data;
-}
-
-export function useDownloadSpeechModel(): ServiceMutation<string> {
-  return useServiceMutation(({ transcriber }, locale) => transcriber.downloadModel(locale));
 }

@@ -79,7 +79,7 @@ describe("acceptance", () => {
     await openReview("Talked to Lena again, she's flying to Lisbon on the 20th");
 
     expect(await findHeading("Lena")).toBeOnTheScreen();
-    expect(screen.getByText("Met at the climbing gym · No notes yet")).toBeOnTheScreen();
+    expect(screen.getByText("Met at the climbing gym No notes yet")).toBeOnTheScreen();
     expect(await screen.findByText("Reminder on 19 Jan")).toBeOnTheScreen();
   });
 

@@ -42,7 +42,7 @@ export function SubjectCard({ review, onChoose, onSearch }: SubjectCardProps): R
           <Text variant="heading" role="heading" numberOfLines={2}>
             {formatSubjectTitle(review)}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={3}>
+          <Text variant="caption" color="textSecondary">
             {formatSubjectCaption(review, formatter)}
           </Text>
         </View>

@@ -3,16 +3,12 @@ import { StyleSheet, View } from "react-native";
 
 import type { NoteDraft, TranscriptionFailureReason } from "@/domain/notes/noteDraft";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import {
-  useDownloadableDictationLocale,
-  useDownloadSpeechModel,
-  useResetTranscription,
-  useStartTyping,
-} from "@/state/drafts";
+import { useDictationLanguages, useDownloadDictationLanguage } from "@/state/dictationLanguages";
+import { useResetTranscription, useStartTyping } from "@/state/drafts";
 import { useOpenSystemSettings } from "@/state/system";
-import { useShowToast } from "@/state/toasts";
 import { spacing } from "@/theme/layout";
 
+import { ChooseLanguageButton } from "./ChooseLanguageButton";
 import { DraftActions } from "./DraftActions";
 import { DraftHeader } from "./DraftHeader";
 import { Button } from "../ui/Button";
@@ -20,7 +16,7 @@ import { EmptyState } from "../ui/EmptyState";
 import type { IconName } from "../ui/Icon";
 import { ScrollScreen } from "../ui/ScrollScreen";
 
-type FailureKind = TranscriptionFailureReason | "modelDownloadable";
+type FailureKind = TranscriptionFailureReason | "modelDownloadable" | "modelRequested";
 
 const EXPLANATIONS: Record<FailureKind, { icon: IconName; title: string; message: string }> = {
   noSpeech: {
@@ -33,6 +29,12 @@ const EXPLANATIONS: Record<FailureKind, { icon: IconName; title: string; message
     icon: "language-outline",
     title: "Your language needs a download",
     message: "Your phone needs it once, to understand speech offline. Your recording is kept.",
+  },
+  modelRequested: {
+    icon: "language-outline",
+    title: "Download requested",
+    message:
+      "Tap Retry once your phone has finished it. Your recording is kept, so you can also come back later.",
   },
   modelUnavailable: {
     icon: "language-outline",
@@ -52,38 +54,25 @@ const EXPLANATIONS: Record<FailureKind, { icon: IconName; title: string; message
   },
 };
 
-function DownloadLanguageButton({ locale }: { locale: string }): ReactElement {
-  const downloadModel = useDownloadSpeechModel();
-  const showToast = useShowToast();
-
-  function startDownload(): void {
-    downloadModel.mutate(locale, {
-      onSuccess: () => showToast({ message: "Tap Retry once your phone has finished the download." }),
-    });
-  }
-
-  return (
-    <Button
-      variant="secondary"
-      isCompact
-      icon="download-outline"
-      label="Download language"
-      disabled={downloadModel.isPending}
-      onPress={startDownload}
-    />
-  );
-}
-
 export function TranscriptionFailedScreen({ draft }: { draft: NoteDraft }): ReactElement {
   const resetTranscription = useResetTranscription();
   const startTyping = useStartTyping();
   const openSettings = useOpenSystemSettings();
-  const downloadableLocale = useDownloadableDictationLocale();
+  const languages = useDictationLanguages();
+  const download = useDownloadDictationLanguage();
 
   const reason = draft.failureReason ?? "unknown";
-  const localeToDownload = reason === "modelUnavailable" ? downloadableLocale : null;
-  const explanation = EXPLANATIONS[localeToDownload ? "modelDownloadable" : reason];
-  useAnnouncement(explanation.title);
+  const isModelMissing = reason === "modelUnavailable";
+  const isExplanationKnown = !isModelMissing || !languages.isPending;
+  const localeToDownload = isModelMissing ? languages.data?.suggestedDownload : null;
+
+  function getFailureKind(): FailureKind {
+    if (download.isSuccess) return "modelRequested";
+    return localeToDownload ? "modelDownloadable" : reason;
+  }
+
+  const explanation = EXPLANATIONS[getFailureKind()];
+  useAnnouncement(isExplanationKnown ? explanation.title : null);
 
   const retryAction = { label: "Retry", onPress: () => resetTranscription.mutate(draft.id) };
   return (
@@ -91,27 +80,39 @@ export function TranscriptionFailedScreen({ draft }: { draft: NoteDraft }): Reac
       header={<DraftHeader draft={draft} title="Your note" hasPlayButton />}
       footer={<DraftActions draft={draft} mainAction={retryAction} />}
     >
-      <EmptyState {...explanation}>
-        <View style={styles.actions}>
-          {localeToDownload && <DownloadLanguageButton locale={localeToDownload} />}
-          {reason === "permissionDenied" && (
+      {isExplanationKnown && (
+        <EmptyState {...explanation}>
+          <View style={styles.actions}>
+            {localeToDownload && (
+              <Button
+                variant="secondary"
+                isCompact
+                icon="download-outline"
+                label="Download language"
+                disabled={download.isPending}
+                onPress={() => download.mutate(localeToDownload)}
+              />
+            )}
+            {getFailureKind() === "modelUnavailable" && <ChooseLanguageButton />}
+            {reason === "permissionDenied" && (
+              <Button
+                variant="secondary"
+                isCompact
+                icon="settings-outline"
+                label="Open Settings"
+                onPress={openSettings.mutate}
+              />
+            )}
             <Button
               variant="secondary"
               isCompact
-              icon="settings-outline"
-              label="Open Settings"
-              onPress={openSettings.mutate}
+              icon="create-outline"
+              label="Type it"
+              onPress={() => startTyping.mutate(draft.id)}
             />
-          )}
-          <Button
-            variant="secondary"
-            isCompact
-            icon="create-outline"
-            label="Type it"
-            onPress={() => startTyping.mutate(draft.id)}
-          />
-        </View>
-      </EmptyState>
+          </View>
+        </EmptyState>
+      )}
     </ScrollScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { formatLengthCaption } from "@/domain/notes/draftText";
@@ -76,6 +76,7 @@ function NewNoteEditor({ draft, note }: EditorProps): ReactElement {
 /** Opened from Review, to which Done and Android's back action return. */
 function TranscriptEditor({ draft, note }: EditorProps): ReactElement {
   const isFocused = useIsFocused();
+  const [originalText] = useState(note.text);
   useAnnouncement("Edit the text");
   return (
     <ScrollScreen
@@ -86,6 +87,9 @@ function TranscriptEditor({ draft, note }: EditorProps): ReactElement {
       <Text variant="caption" color="textSecondary" style={styles.hint}>
         The details will follow the new text. Changes you made by hand stay.
       </Text>
+      {note.text !== originalText && (
+        <Button variant="link" label="Undo changes" onPress={() => note.changeText(originalText)} />
+      )}
       {isFocused && !note.errorMessage && <AndroidBackHandler onBack={note.submit} />}
     </ScrollScreen>
   );
@@ -102,6 +106,6 @@ export function TypingScreen({ draft }: { draft: NoteDraft }): ReactElement {
 
 const styles = StyleSheet.create({
   playerCard: { paddingVertical: spacing.smallGap, paddingLeft: spacing.smallGap },
-  input: { height: 220 },
+  input: { height: 190 },
   hint: { paddingHorizontal: 4 },
 });

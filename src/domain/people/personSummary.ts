@@ -1,7 +1,6 @@
 import type { CalendarDate } from "../dates/calendarDate";
 import type { DateFormatter } from "../dates/dateFormatter";
 import type { Person } from "../records/records";
-import { joinCaptionParts } from "../text/formatText";
 
 /** What lists and pickers show of a person. */
 export interface PersonSummary extends Pick<
@@ -12,13 +11,11 @@ export interface PersonSummary extends Pick<
   lastNoteDate: CalendarDate | null;
 }
 
-/** Returns what tells two people of the same name apart: "Met at the climbing gym · Last note 3 Jan". */
+/** Returns what tells two people of the same name apart, one line each: how you met, and the last note's date. */
 export function formatPersonCaption(
   { howWeMet, lastNoteDate }: PersonSummary,
   { formatDate }: DateFormatter,
 ): string {
-  return joinCaptionParts([
-    howWeMet,
-    lastNoteDate ? `Last note ${formatDate(lastNoteDate)}` : "No notes yet",
-  ]);
+  const lastNote = lastNoteDate ? `Last note ${formatDate(lastNoteDate)}` : "No notes yet";
+  return howWeMet ? `${howWeMet}\n${lastNote}` : lastNote;
 }

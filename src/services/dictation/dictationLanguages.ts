@@ -2,6 +2,11 @@ import { chooseLocale } from "@/domain/dictation/chooseLocale";
 import { type DictationLanguages, sortLocalesByName } from "@/domain/dictation/dictationLanguages";
 
 import type { ServiceContext } from "../serviceContext";
+import { getSettings } from "../settings/settings";
+
+export async function getDictationLocale(context: ServiceContext): Promise<string> {
+  return (await getSettings(context)).dictationLocale ?? context.localization.getLocaleInfo().locale;
+}
 
 export async function listDictationLanguages({
   transcriber,

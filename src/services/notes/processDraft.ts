@@ -3,13 +3,13 @@ import type { NoteDraft } from "@/domain/notes/noteDraft";
 import { getAudioFileName } from "@/domain/records/mediaFiles";
 
 import { getDraft, updateDraft } from "./drafts";
+import { getDictationLocale } from "../dictation/dictationLanguages";
 import { listGroups } from "../groups/groupReads";
 import type { AppLifecycle } from "../interfaces/system";
 import { TranscriptionError } from "../interfaces/transcriber";
 import { readKnownNames, readRecentNames } from "../people/knownNames";
 import { requestPermission } from "../permissions/permissions";
 import type { ServiceContext } from "../serviceContext";
-import { getDictationLocale } from "./dictationLocale";
 
 type PartialTranscriptListener = (text: string) => void;
 
