@@ -56,7 +56,7 @@ scene("review", async ({ app, openScene, capture }) => {
   const sheetButtons = {
     "review-person-sheet": "Change person",
     "review-trip-sheet": /^Edit .*Lisbon/,
-    "review-groups-sheet": "Add group",
+    "review-text-sheet": "Add group",
     "review-discard": "Discard",
   };
   for (const [sceneName, buttonName] of Object.entries(sheetButtons)) {
@@ -67,6 +67,14 @@ scene("review", async ({ app, openScene, capture }) => {
   await getButton(app, "Edit the text").click();
   await getButton(app, "Done").waitFor();
   await capture("review-edit-text");
+});
+
+scene("review of a stored person", async ({ app, openScene, capture }) => {
+  await openScene("sample");
+  await openReview(app, SAMPLE_TRANSCRIPTS["Catch-up"]);
+  await capture("review-stored-person");
+  await getButton(app, "Add group").click();
+  await capture("review-groups-sheet");
 });
 
 scene("matching", async ({ app, openScene, capture }) => {

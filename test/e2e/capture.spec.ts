@@ -25,7 +25,7 @@ test("Save shows the note and the birthday, and schedules the birthday reminder"
 
   await expect(app.getByText(FIRST_NOTE).filter({ visible: true })).toBeVisible();
   await expect(app.getByText("4 Mar", { exact: true }).filter({ visible: true })).toBeVisible();
-  await expect(controlPanel.getByText(/3 Mar.*09:00/).first()).toBeVisible();
+  await expect(controlPanel.getByLabel("Scheduled", { exact: true })).toContainText("3 Mar 2027, 09:00");
 });
 
 test("a second note proposes the stored person and a reminder before the trip", async ({ app }) => {

@@ -10,6 +10,7 @@ import {
   type ReviewDetail,
 } from "@/domain/review/reviewDetail";
 import type { DetailEdit } from "@/domain/review/reviewEdits";
+import { useGroups } from "@/state/groups";
 import { useEditReview, useSameDayGroups } from "@/state/reviews";
 
 import { DetailChip } from "./DetailChip";
@@ -38,6 +39,7 @@ const DATED_KINDS: DetailKind[] = ["trip", "milestone", "followup"];
 
 export function DetailsSection({ review: { draft, subject, details } }: { review: Review }): ReactElement {
   const editReview = useEditReview(draft.id);
+  const hasGroups = Boolean(useGroups()?.length);
   const sameDayGroups = useSameDayGroups(draft.recordedOn) ?? [];
   const [editor, setEditor] = useState<{ kind: DetailKind; detail: ReviewDetail | null } | null>(null);
 
@@ -80,7 +82,7 @@ export function DetailsSection({ review: { draft, subject, details } }: { review
   }
 
   function renderEditor(kind: DetailKind, detail: ReviewDetail | null): ReactElement {
-    if (kind === "group" && !detail) {
+    if (kind === "group" && !detail && hasGroups) {
       return (
         <GroupsSheet
           selectedNames={getDetailTexts(details, "group")}

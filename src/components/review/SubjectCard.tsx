@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { getNewPersonOffer, type Review, type ReviewSubject } from "@/domain/review/review";
@@ -13,6 +13,7 @@ import { PersonOptionRow } from "../people/PersonOptionRow";
 import { Button } from "../ui/Button";
 import { ListCard } from "../ui/Card";
 import { Icon } from "../ui/Icon";
+import { IconButton } from "../ui/IconButton";
 import { IconTile } from "../ui/IconTile";
 import { Text } from "../ui/Text";
 
@@ -22,6 +23,9 @@ interface SubjectCardProps {
   onSearch(): void;
 }
 
+/** In a narrower row, a labelled button would make an ordinary name break mid-word. */
+const MIN_LABELLED_ROW_WIDTH = 280;
+
 function SubjectAvatar({ subject }: { subject: ReviewSubject | null }): ReactElement {
   if (!subject) return <IconTile icon="help" tint="name" diameter={46} />;
   // A new person has no id yet. The empty id selects the tint that marks the name in the transcript.
@@ -30,13 +34,17 @@ function SubjectAvatar({ subject }: { subject: ReviewSubject | null }): ReactEle
 
 export function SubjectCard({ review, onChoose, onSearch }: SubjectCardProps): ReactElement {
   const { subject, candidates } = review;
+  const [isNarrow, setIsNarrow] = useState(false);
   const formatter = useDateFormatter();
   const newPersonName = getNewPersonOffer(review);
   const searchLabel = subject ? "Change" : "Choose";
 
   return (
     <ListCard>
-      <View style={styles.summary}>
+      <View
+        style={styles.summary}
+        onLayout={({ nativeEvent }) => setIsNarrow(nativeEvent.layout.width < MIN_LABELLED_ROW_WIDTH)}
+      >
         <SubjectAvatar subject={subject} />
         <View style={styles.texts}>
           <Text variant="heading" role="heading" numberOfLines={2}>
@@ -46,13 +54,22 @@ export function SubjectCard({ review, onChoose, onSearch }: SubjectCardProps): R
             {formatSubjectCaption(review, formatter)}
           </Text>
         </View>
-        <Button
-          variant="secondary"
-          isCompact
-          label={searchLabel}
-          accessibilityLabel={`${searchLabel} person`}
-          onPress={onSearch}
-        />
+        {isNarrow ? (
+          <IconButton
+            variant="filled"
+            icon={subject ? "pencil-outline" : "search-outline"}
+            label={`${searchLabel} person`}
+            onPress={onSearch}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            isCompact
+            label={searchLabel}
+            accessibilityLabel={`${searchLabel} person`}
+            onPress={onSearch}
+          />
+        )}
       </View>
       {candidates.length > 0 && (
         <View>
