@@ -15,7 +15,8 @@ export const PERMISSION_STEPS: PermissionStepContent[] = [
   {
     kind: "microphone",
     title: "Speak your notes",
-    message: "Afterword needs the microphone to record your notes. It listens only after you tap the mic.",
+    message:
+      "Afterword needs the microphone to record your notes. It listens only after you\u00A0tap\u00A0the\u00A0mic.",
     requestLabel: "Allow microphone",
     illustration: {
       icon: "mic-outline",
