@@ -1,3 +1,5 @@
+import fs from "node:fs";
+
 import JSZip from "jszip";
 
 import { scene } from "./scene";
@@ -17,7 +19,7 @@ async function convertToFirstPart({ name, buffer }: DownloadedFile): Promise<Dow
   return { name, buffer: await zip.generateAsync({ type: "nodebuffer" }) };
 }
 
-scene("backup without data", async ({ page, app, openScene, capture }) => {
+scene("backup without data", async ({ page, app, controlPanel, openScene, capture }) => {
   await openScene("empty");
   await openBackupScreen(page);
   await app.getByText("Nothing to back up yet").waitFor();
@@ -32,6 +34,14 @@ scene("backup without data", async ({ page, app, openScene, capture }) => {
   });
   await app.getByText("Nothing was changed").waitFor();
   await capture("restore-refused");
+
+  await controlPanel.getByLabel("Cloud drive").selectOption("timeout");
+  await pickFile(page, "Choose another file", {
+    name: "backup.zip",
+    buffer: fs.readFileSync("test/fixtures/v1/backup.zip"),
+  });
+  await app.getByRole("progressbar").waitFor();
+  await capture("restore-progress");
 });
 
 scene("backup and restore", async ({ page, app, controlPanel, openScene, capture }) => {

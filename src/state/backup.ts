@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 
+import { waitUntilUnlocked } from "@/services/appLock/waitUntilUnlocked";
 import { type BackupSummary, getBackupSummary } from "@/services/backup/backupSummary";
 import { type BackupOptions, type BackupSnapshot, prepareBackup } from "@/services/backup/prepareBackup";
 import { previewRestore, type RestorePreview } from "@/services/backup/previewRestore";
@@ -8,6 +9,7 @@ import { shareBackupPart } from "@/services/backup/shareBackupPart";
 import { type VerifiedBackup, verifyBackup } from "@/services/backup/verifyBackup";
 import type { PickedArchive } from "@/services/interfaces/archiveStore";
 
+import { useAppLock } from "./appLock";
 import { useServices } from "./services";
 import { type ProgressMutation, useProgressMutation } from "./useProgressMutation";
 import { type ServiceMutation, useServiceMutation } from "./useServiceMutation";
@@ -32,8 +34,11 @@ export function usePrepareBackup(): ServiceMutation<BackupOptions, BackupSnapsho
 }
 
 export function useShareBackupPart(): ProgressMutation<SnapshotPart, void> {
+  const appLock = useAppLock();
+  // The system would present its share sheet above the lock screen.
+  const beforeShare = (): Promise<void> => waitUntilUnlocked(appLock);
   return useProgressMutation((services, { snapshot, partNumber }: SnapshotPart, options) =>
-    shareBackupPart(services, snapshot, partNumber, options),
+    shareBackupPart(services, snapshot, partNumber, { ...options, beforeShare }),
   );
 }
 

@@ -79,7 +79,7 @@ function ChangesCard({ preview, choices, onChangeChoices }: ChangesCardProps): R
       )}
       <ListRow
         title="Nothing is removed"
-        caption="Where both have a detail, the newer one is kept."
+        caption="Your newer changes are kept."
         leading={<IconTile icon="shield-checkmark-outline" />}
       />
     </ListCard>

@@ -32,6 +32,11 @@ import { logFailure, type ServiceContext } from "../serviceContext";
 /** The content of each entry, by path. */
 type ArchiveFiles = Map<string, Uint8Array>;
 
+interface ShareOptions extends TaskOptions {
+  /** The share sheet opens when this resolves. */
+  beforeShare?(): Promise<void>;
+}
+
 const RECORD_BATCH_SIZE = 1_000;
 /** An upper bound of the two headers that a zip file has for each entry. */
 const ENTRY_OVERHEAD_BYTES = 256;
@@ -114,7 +119,7 @@ export async function shareBackupPart(
   context: ServiceContext,
   snapshot: BackupSnapshot,
   partNumber: number,
-  options: TaskOptions = {},
+  options: ShareOptions = {},
 ): Promise<void> {
   const reportProgress = createProgressReporter(options);
   const reportEncoding = scaleProgress(reportProgress, 0, ENCODING_PROGRESS_SHARE);
@@ -135,6 +140,7 @@ export async function shareBackupPart(
       await writer.append(bytes);
       await countBytes(bytes.byteLength);
     });
+    await options.beforeShare?.();
     await reportProgress(1);
     await writer.share();
   } finally {
