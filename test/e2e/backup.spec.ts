@@ -6,7 +6,8 @@ import { test } from "./preview";
 /** Erases the database and the fakes' state, and opens the preview as a new install. */
 async function switchToNewDevice(page: Page) {
   const { origin } = new URL(page.url());
-  await page.goto("about:blank");
+  // Leaving the app releases its database file.
+  await page.goto("/preview.css");
   const session = await page.context().newCDPSession(page);
   await session.send("Storage.clearDataForOrigin", { origin, storageTypes: "all" });
   await page.addInitScript(() => localStorage.clear());
