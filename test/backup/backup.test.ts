@@ -8,7 +8,6 @@ import { prepareBackup } from "@/services/backup/prepareBackup";
 import type { TaskOptions } from "@/services/backup/progress";
 import { shareBackupPart } from "@/services/backup/shareBackupPart";
 import { writeZip } from "@/services/backup/zipWriter";
-import { createDraft } from "@/services/notes/drafts";
 import { updateSettings } from "@/services/settings/settings";
 
 import {
@@ -19,6 +18,7 @@ import {
   removeRecords,
 } from "./backupTestSupport";
 import type { TestServices } from "../support/createTestServices";
+import { createReviewDraft } from "../support/testDrafts";
 import { createTestNote } from "../support/testRecords";
 
 async function shareFirstPart(services: TestServices, options: TaskOptions) {
@@ -91,7 +91,7 @@ test("the summary counts a recording that is not on this device", async () => {
 test("the summary counts drafts apart from notes", async () => {
   const { services } = await createPopulatedServices();
 
-  await createDraft(services, { status: "review", preselectedPersonId: null });
+  await createReviewDraft(services, {});
 
   expect(await getBackupSummary(services)).toMatchObject({ noteCount: 5, draftCount: 1 });
 });

@@ -2,12 +2,12 @@ import fs from "node:fs";
 
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { createDraft } from "@/services/notes/drafts";
 import { updateSettings } from "@/services/settings/settings";
 
 import { createPopulatedServices, listRecords, removeRecords } from "../backup/backupTestSupport";
 import { createTestServices } from "../support/createTestServices";
 import { advanceTimers, pressButton, renderApp, user } from "../support/renderApp";
+import { createReviewDraft } from "../support/testDrafts";
 
 const FIXTURE_BYTES = new Uint8Array(fs.readFileSync("test/fixtures/v1/backup.zip"));
 
@@ -57,7 +57,7 @@ test("the switch in the preview brings a deleted person back", async () => {
 test("the backup screen names what a backup leaves out", async () => {
   const { services, note } = await createPopulatedServices();
   await services.fileStore.remove(`${note.id}.m4a`);
-  await createDraft(services, { status: "review", preselectedPersonId: null });
+  await createReviewDraft(services, {});
 
   await renderApp(services, { initialUrl: "/backup" });
 
