@@ -1,6 +1,5 @@
-import fs from "node:fs";
-
 import JSZip from "jszip";
+import fs from "node:fs";
 
 import { scene } from "./scene";
 import {

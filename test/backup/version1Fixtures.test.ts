@@ -1,8 +1,7 @@
+import { omit } from "es-toolkit";
 import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
-
-import { omit } from "es-toolkit";
 
 import { readLocalState } from "@/services/backup/localRecords";
 import { listDrafts } from "@/services/notes/drafts";

@@ -1,6 +1,5 @@
-import fs from "node:fs/promises";
-
 import type { Page } from "@playwright/test";
+import fs from "node:fs/promises";
 
 export interface DownloadedFile {
   name: string;

@@ -1,6 +1,5 @@
-import fs from "node:fs";
-
 import { act, screen, waitFor } from "@testing-library/react-native";
+import fs from "node:fs";
 
 import { updateSettings } from "@/services/settings/settings";
 

@@ -97,7 +97,6 @@ export function RestorePreviewScreen({
     <>
       <ErrorText message={errorMessage} />
       <Button label={isEverythingDeleted ? "Bring everything back" : "Restore"} onPress={onRestore} />
-      <Button variant="link" label="Choose another file" onPress={onPickFiles} />
     </>
   );
   return (
@@ -121,6 +120,7 @@ export function RestorePreviewScreen({
       <ContentsSection backup={backup} />
       <SectionLabel title="When you restore" />
       <ChangesCard {...changesProps} />
+      <Button variant="link" label="Choose another file" onPress={onPickFiles} />
     </ScrollScreen>
   );
 }
