@@ -16,7 +16,7 @@ interface ComingUpTileProps {
 export function ComingUpTile({ detail, onOpenSheet }: ComingUpTileProps): ReactElement {
   const today = useToday();
   const { formatDate } = useDateFormatter();
-  const [nextEvent, ...laterEvents] = selectUpcomingEvents(detail);
+  const [nextEvent, ...laterEvents] = selectUpcomingEvents(detail, today);
 
   if (detail.person.remindersPaused) {
     return (

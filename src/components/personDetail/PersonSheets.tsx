@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { getPhotoId, type PersonDetail, selectUpcomingEvents } from "@/domain/people/personDetail";
+import { getPhotoId, type PersonDetail } from "@/domain/people/personDetail";
 import { formatDeletionWarning } from "@/domain/people/personDetailText";
 import type { MergePeopleInput } from "@/services/people/mergePeople";
 import { useUpdatePerson } from "@/state/personDetail";
@@ -64,7 +64,7 @@ export function PersonSheets({
         />
       )}
       <UpcomingEventsSheet
-        events={selectUpcomingEvents(detail)}
+        detail={detail}
         isOpen={sheetName === "upcomingEvents"}
         onAdd={() => onChange("addReminder")}
         onClose={closeSheet}

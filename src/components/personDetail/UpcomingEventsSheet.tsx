@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 
 import { formatDayDistance } from "@/domain/dates/dateFormatter";
+import { type PersonDetail, selectUpcomingEvents } from "@/domain/people/personDetail";
 import type { ScheduledReminder } from "@/domain/reminders/scheduledReminder";
 import { joinCaptionParts } from "@/domain/text/formatText";
 import { useReminderActions } from "@/hooks/useReminderActions";
@@ -16,7 +17,7 @@ import { ListRow } from "../ui/ListRow";
 import { Sheet } from "../ui/sheets/Sheet";
 
 interface UpcomingEventsSheetProps {
-  events: ScheduledReminder[];
+  detail: PersonDetail;
   isOpen: boolean;
   onAdd(): void;
   onClose(): void;
@@ -24,7 +25,7 @@ interface UpcomingEventsSheetProps {
 
 /** Must stay mounted after it closes, because it also shows the menu of the selected event. */
 export function UpcomingEventsSheet({
-  events,
+  detail,
   isOpen,
   onAdd,
   onClose,
@@ -44,7 +45,7 @@ export function UpcomingEventsSheet({
       {isOpen && (
         <Sheet title="Coming up" onClose={onClose}>
           <ListCard>
-            {events.map((event) => (
+            {selectUpcomingEvents(detail, today).map((event) => (
               <ListRow
                 key={event.id}
                 title={event.title}

@@ -30,6 +30,11 @@ export function getKeepInTouchInterval({ reminders }: PersonRecords): KeepInTouc
 }
 
 /** Leaves out the birthday, follow-ups and keep-in-touch, which the screen shows separately. */
-export function selectUpcomingEvents({ scheduledReminders }: PersonDetail): ScheduledReminder[] {
-  return scheduledReminders.filter(({ kind }) => EVENT_KINDS.includes(kind));
+export function selectUpcomingEvents(
+  { scheduledReminders }: PersonDetail,
+  today: CalendarDate,
+): ScheduledReminder[] {
+  return scheduledReminders.filter(
+    ({ kind, occurrenceDate }) => EVENT_KINDS.includes(kind) && occurrenceDate >= today,
+  );
 }
