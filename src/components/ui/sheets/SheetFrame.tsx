@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
   handle: { width: 38, height: 5, borderRadius: radii.round },
   content: { gap: spacing.gap, paddingHorizontal: spacing.screenMargin },
   header: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });
