@@ -26,9 +26,8 @@ export const user = userEvent.setup({ advanceTimers: (delayMs) => jest.advanceTi
 function TestDateTimePicker({ mode, label, value, onChange, onDialogClose }: DateTimePickerProps) {
   function pickValue(text: string) {
     onChange(mode === "date" ? toLocalInstant(text) : toLocalInstant(toCalendarDate(value), text));
-    onDialogClose();
   }
-  return <TextInput aria-label={`${label} picker`} onChangeText={pickValue} />;
+  return <TextInput aria-label={`${label} picker`} onChangeText={pickValue} onBlur={onDialogClose} />;
 }
 
 /** Resolves when the splash screen is hidden. */

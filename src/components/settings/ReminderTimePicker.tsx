@@ -23,6 +23,10 @@ export function ReminderTimePicker({ initialValue, onSave, onClose }: ReminderTi
 
   function saveTime(instant: Date): void {
     onSave(lightFormat(instant, "HH:mm"));
+  }
+
+  function saveTimeAndClose(): void {
+    saveTime(value);
     onClose();
   }
 
@@ -47,7 +51,7 @@ export function ReminderTimePicker({ initialValue, onSave, onClose }: ReminderTi
         onChange={setValue}
         onDialogClose={noop}
       />
-      <Button label="Save time" onPress={() => saveTime(value)} />
+      <Button label="Save time" onPress={saveTimeAndClose} />
     </Sheet>
   );
 }
