@@ -18,7 +18,12 @@ function createPlatformProject(platform) {
       "/node_modules/react-native-reanimated/plugin/",
       "/node_modules/@react-native/babel-preset/",
     ],
-    moduleNameMapper,
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // Metro loads this source. Jest would load a CommonJS build, in which Babel misses some of the worklets.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    },
   };
 }
 
