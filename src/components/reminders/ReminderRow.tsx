@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withDelay, withTiming } from "react-native-reanimated";
 
@@ -31,15 +31,15 @@ interface ReminderRowProps {
   onOpenMenu(): void;
 }
 
-const FADE_DELAY_MS = COMPLETION_DELAY_MS - durationsMs.short;
-
-function ReminderSummary({
-  reminder,
-  isDone,
-}: {
+interface ReminderSummaryProps {
   reminder: ScheduledReminder;
   isDone: boolean;
-}): ReactElement {
+  onPress(): void;
+}
+
+const FADE_DELAY_MS = COMPLETION_DELAY_MS - durationsMs.short;
+
+function ReminderSummary({ reminder, isDone, onPress }: ReminderSummaryProps): ReactElement {
   const today = useToday();
   const formatter = useDateFormatter();
   const title = formatReminderTitle(reminder, today);
@@ -48,7 +48,7 @@ function ReminderSummary({
   return (
     <Touchable
       label={joinCaptionParts([hasOverdueMark && "Overdue", title, caption])}
-      onPress={() => router.push(`/people/${reminder.person.id}`)}
+      onPress={onPress}
       style={styles.summary}
     >
       <IconTile {...DETAIL_KINDS[reminder.kind]} />
@@ -86,15 +86,26 @@ export function ReminderRow({
   const fade = useAnimatedStyle(() => ({
     opacity: isDone ? withDelay(FADE_DELAY_MS, withTiming(0, { duration: durationsMs.short })) : 1,
   }));
+  const isSwipingRef = useRef(false);
+
+  function handleSwipingChange(isSwiping: boolean): void {
+    isSwipingRef.current = isSwiping;
+  }
+
+  function openPerson(): void {
+    // The row follows the pointer, so the release that ends a swipe lands on it too.
+    if (!isSwipingRef.current) router.push(`/people/${reminder.person.id}`);
+  }
 
   return (
     <ReminderSwipeActions
       onComplete={() => actions.completeReminder(reminder)}
       onSnooze={() => actions.snoozeReminder(reminder, "day")}
+      onSwipingChange={handleSwipingChange}
     >
       <Animated.View style={[styles.row, fade]}>
         {isHighlighted && <View style={[styles.highlight, { backgroundColor: colors.selectedFill }]} />}
-        <ReminderSummary reminder={reminder} isDone={isDone} />
+        <ReminderSummary reminder={reminder} isDone={isDone} onPress={openPerson} />
         <IconButton
           variant="plain"
           icon="ellipsis-horizontal"

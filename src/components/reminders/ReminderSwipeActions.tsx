@@ -16,6 +16,8 @@ import { Text } from "../ui/Text";
 interface ReminderSwipeActionsProps {
   onComplete(): void;
   onSnooze(): void;
+  /** A swipe lasts from the start of the drag until the row is back at rest. */
+  onSwipingChange(isSwiping: boolean): void;
 }
 
 const PANEL_WIDTH = 76;
@@ -52,6 +54,7 @@ function SwipePanel({
 export function ReminderSwipeActions({
   onComplete,
   onSnooze,
+  onSwipingChange,
   children,
 }: PropsWithChildren<ReminderSwipeActionsProps>): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
@@ -71,7 +74,9 @@ export function ReminderSwipeActions({
       rightThreshold={PANEL_WIDTH}
       renderLeftActions={(_progress, translation) => <SwipePanel name="done" translation={translation} />}
       renderRightActions={(_progress, translation) => <SwipePanel name="snooze" translation={translation} />}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
       onSwipeableWillOpen={handleSwipe}
+      onSwipeableClose={() => onSwipingChange(false)}
       containerStyle={styles.container}
     >
       {children}
