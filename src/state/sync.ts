@@ -21,10 +21,11 @@ export function useSyncStatus(): SyncStatus | undefined {
   const queryClient = useQueryClient();
 
   useEffect(() => {
-    // Invalidation alone would keep a first read that is still running, and with it an outdated status.
+    // A running read is awaited and then repeated. Cancelling it could leave a long pass without any status.
     async function refreshStatus(): Promise<void> {
-      await queryClient.cancelQueries(STATUS_QUERY);
-      await queryClient.invalidateQueries(STATUS_QUERY);
+      const wasReading = queryClient.isFetching(STATUS_QUERY) > 0;
+      await queryClient.refetchQueries(STATUS_QUERY, { cancelRefetch: false });
+      if (wasReading) await queryClient.refetchQueries(STATUS_QUERY, { cancelRefetch: false });
     }
     return sync.subscribe(() => void refreshStatus());
   }, [sync, queryClient]);

@@ -41,7 +41,7 @@ export function DeleteAllForm({ status, onSubmit }: DeleteAllFormProps): ReactEl
         icon="archive-outline"
         tint="birthday"
         title="This can’t be undone"
-        message="A backup is the only way to get your notes back."
+        message="Only a backup brings your notes back."
         action={{ label: "Save a backup first", onPress: () => router.navigate("/backup") }}
       />
       <DeleteAllScope status={status} />

@@ -14,7 +14,7 @@ import { ListRow } from "../ui/ListRow";
 
 const LOCATION_KINDS: Record<CloudLocation["kind"], { icon: IconName; caption: string }> = {
   iCloud: { icon: "cloud-outline", caption: "Shared by every iPhone on your account" },
-  cloudDirectory: { icon: "folder-outline", caption: "Choose this folder on your other phones too" },
+  cloudDirectory: { icon: "folder-outline", caption: "Pick it on your other phones too" },
   localDirectory: { icon: "folder-outline", caption: "In this phone’s storage" },
 };
 

@@ -102,7 +102,7 @@ function describeDetails(status: SyncStatus): Details {
           upperFirst(formatLocation(location)),
           lastSyncedAt !== null && formatElapsedTime(lastSyncedAt, checkedAt),
         ]),
-        explanation: "Your people, notes and reminders are up to date.",
+        explanation: "Your people and notes are up to date.",
       };
     case "syncing":
       return describeWaiting(status);

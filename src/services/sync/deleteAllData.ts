@@ -11,7 +11,7 @@ import { notificationLog } from "../database/schema/reminderTables";
 import type { RecordTransaction } from "../records/recordTransaction";
 import { writeRecords } from "../records/writeRecords";
 import type { ServiceContext } from "../serviceContext";
-import type { Services } from "../startServices";
+import type { SyncServices } from "./syncEngine";
 
 const INCOMPLETE_CLEANUP_MESSAGE =
   "Your people and notes are deleted, but some files or notifications remain. Please try again.";
@@ -51,7 +51,7 @@ async function removeFilesAndNotifications({
  * Erases every record, draft, file and notification on this device, and keeps the settings. The cloud content
  * is removed by the passes that follow. Returns false, and deletes nothing, when the app lock is not passed.
  */
-export async function deleteAllData(services: Services, confirmation: string): Promise<boolean> {
+export async function deleteAllData(services: SyncServices, confirmation: string): Promise<boolean> {
   parseInput(deleteAllInputSchema, { confirmation });
   if (!(await confirmOwner(services, "Delete all Afterword data"))) return false;
 

@@ -1,6 +1,5 @@
 import type { SyncProblem, SyncProgress, SyncStatus } from "@/domain/sync/syncStatus";
 
-import { checkSyncLocation } from "./syncLocation";
 import { readSyncState } from "./syncState";
 import { hasUnverifiedRecords } from "./verifiedFiles";
 import type { ServiceContext } from "../serviceContext";
@@ -13,29 +12,30 @@ export interface SyncActivity {
 }
 
 export async function readSyncStatus(
-  context: ServiceContext,
+  { clock, cloudStore, database, network }: ServiceContext,
   { problem, progress, isRetrying }: SyncActivity,
 ): Promise<SyncStatus> {
-  const locationState = await checkSyncLocation(context);
-  const syncState = await context.database.read(readSyncState);
+  const currentLocation = (await cloudStore.available()) ? await cloudStore.getLocation() : null;
+  // One read, because during a long pass each further one would wait for another batch.
+  const stored = await database.read(async (db) => {
+    const state = await readSyncState(db);
+    return { ...state, isUpToDate: state.isUpToDate && !(await hasUnverifiedRecords(db)) };
+  });
   const details = {
-    location: syncState.location,
-    lastSyncedAt: syncState.lastSyncedAt,
-    checkedAt: context.clock.now().getTime(),
-    isOnline: await context.network.isOnline(),
-    canChooseDirectory: context.cloudStore.directoryChooser !== null,
-    isDeleteAllPending: syncState.deleteAllRequestedAt !== null,
+    location: stored.location ?? currentLocation,
+    lastSyncedAt: stored.lastSyncedAt,
+    checkedAt: clock.now().getTime(),
+    isOnline: await network.isOnline(),
+    canChooseDirectory: cloudStore.directoryChooser !== null,
+    isDeleteAllPending: stored.deleteAllRequestedAt !== null,
     progress,
   };
 
-  if (locationState === "unavailable") return { ...details, state: "off" };
-  if (locationState === "changed") return { ...details, state: "error", problem: "locationChanged" };
+  if (!currentLocation) return { ...details, state: "off" };
+  if (currentLocation.id !== details.location?.id) {
+    return { ...details, state: "error", problem: "locationChanged" };
+  }
   if (problem) return { ...details, state: "error", problem };
-
-  const isWaiting =
-    !syncState.isUpToDate ||
-    isRetrying ||
-    progress !== null ||
-    (await context.database.read(hasUnverifiedRecords));
+  const isWaiting = !stored.isUpToDate || isRetrying || progress !== null;
   return { ...details, state: isWaiting ? "syncing" : "synced" };
 }

@@ -32,6 +32,10 @@ export interface SyncEngine {
   stop(): Promise<void>;
 }
 
+export interface SyncServices extends ServiceContext {
+  sync: SyncEngine;
+}
+
 /** Decides when passes run: one at a time, and with exponential backoff while anything waits. */
 export function createSyncEngine(context: ServiceContext): SyncEngine {
   const mutex = new Mutex();

@@ -5,7 +5,7 @@ import { cloudLocationSchema } from "@/domain/sync/cloudFiles";
 import type { QueryRunner } from "../database/database";
 import { readDeviceState, writeDeviceState } from "../database/deviceState";
 
-export const SYNC_STATE_KEY = "sync";
+const SYNC_STATE_KEY = "sync";
 
 const syncStateSchema = z.object({
   /** The location that the other fields and the verified files refer to. */
