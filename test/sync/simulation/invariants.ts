@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit";
+import { difference, isEqual } from "es-toolkit";
 import assert from "node:assert/strict";
 
 import { getMediaFile } from "@/domain/records/mediaFiles";
@@ -78,13 +78,16 @@ export async function assertIdlePass({ replica, services }: SimulatedDevice) {
 }
 
 /** Returns a check that fails when a record is on `device` again after it had disappeared from there. */
-export function createReappearanceCheck(device: SimulatedDevice) {
-  const removedIds = new Set<string>();
-  let previousIds: string[] = [];
+export function createReappearanceCheck({ connection }: SimulatedDevice) {
+  const query = ["people", "groups", "notes", "photos"]
+    .map((table) => `SELECT id FROM "${table}"`)
+    .join(" UNION ALL ");
+  const removedIds = new Set<unknown>();
+  let previousIds: unknown[] = [];
   return async () => {
-    const typedRecords = await device.readRecords();
-    for (const id of removedIds) assert.ok(!typedRecords.has(id), `Deleted record reappeared: id=${id}`);
-    for (const id of previousIds) if (!typedRecords.has(id)) removedIds.add(id);
-    previousIds = [...typedRecords.keys()];
+    const ids: unknown[] = (await connection.executeStatement(query, [])).flat();
+    for (const id of ids) assert.ok(!removedIds.has(id), `Deleted record reappeared: id=${id}`);
+    for (const id of difference(previousIds, ids)) removedIds.add(id);
+    previousIds = ids;
   };
 }

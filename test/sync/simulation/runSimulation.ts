@@ -131,6 +131,6 @@ export async function runSimulation(seed: number) {
       await assertIdlePass(device);
     }
   } finally {
-    for (const { services } of devices) await services.stop();
+    for (const { services } of devices) await services.sync.stop();
   }
 }

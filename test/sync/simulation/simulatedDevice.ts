@@ -3,8 +3,9 @@ import { mapValues } from "es-toolkit";
 import { RECORD_TYPES, type TypedRecord } from "@/domain/records/records";
 import { recordTables } from "@/services/database/schema/recordTables";
 import type { Adapters } from "@/services/interfaces/adapters";
+import { removeMediaFilesOfDeletedIds } from "@/services/records/mediaCleanup";
 import { createServiceContext } from "@/services/serviceContext";
-import { startServices } from "@/services/startServices";
+import { createSyncEngine } from "@/services/sync/syncEngine";
 
 import { createDriveReplica } from "./driveReplica";
 import { type Environment, MAX_CLOCK_SKEW_MS } from "./environment";
@@ -36,7 +37,14 @@ function createCrashInjector() {
   };
 }
 
-/** Runs the real services on real SQLite, with a skewed clock and a faulty drive. */
+/** The part of a launch that concerns sync. */
+async function startSyncServices(adapters: Adapters) {
+  const context = await createServiceContext(adapters);
+  await removeMediaFilesOfDeletedIds(context);
+  return { ...context, sync: createSyncEngine(context) };
+}
+
+/** Runs the real engine on real SQLite, with a skewed clock and a faulty drive. */
 export async function startSimulatedDevice(environment: Environment) {
   const { random } = environment;
   const clockSkewMs = random.drawItem([0, random.drawInteger(-MAX_CLOCK_SKEW_MS, MAX_CLOCK_SKEW_MS)]);
@@ -65,16 +73,16 @@ export async function startSimulatedDevice(environment: Environment) {
   const { database } = await createServiceContext(fakes);
 
   const device = {
-    services: await startServices(adapters),
+    services: await startSyncServices(adapters),
     connection,
     crashInjector,
     fakes,
     replica,
 
     async restart() {
-      await device.services.stop();
+      await device.services.sync.stop();
       crashInjector.scheduleCrash(Infinity);
-      device.services = await startServices(adapters);
+      device.services = await startSyncServices(adapters);
       await device.services.sync.syncNow();
     },
 
