@@ -4,7 +4,7 @@ import { ProgressScreen } from "@/components/backup/ProgressScreen";
 import { RestoreDoneScreen } from "@/components/backup/RestoreDoneScreen";
 import { RestorePreviewScreen } from "@/components/backup/RestorePreviewScreen";
 import { RestoreStartScreen } from "@/components/backup/RestoreStartScreen";
-import { useRestoreFlow } from "@/hooks/useRestoreFlow";
+import { useRestoreFlow } from "@/hooks/backup/useRestoreFlow";
 
 const PROGRESS_STATUSES = {
   verifying: "Checking the backup",

@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
-import { useNotificationResponses } from "@/hooks/useNotificationResponses";
+import { useNotificationResponses } from "@/hooks/reminders/useNotificationResponses";
 import { useTheme } from "@/theme/theme";
 
 // A screen opened from a link or notification gets the tabs beneath it, so Back leads to People.

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { BackupOverviewScreen } from "@/components/backup/BackupOverviewScreen";
 import { BackupSharedScreen } from "@/components/backup/BackupSharedScreen";
 import { ProgressScreen } from "@/components/backup/ProgressScreen";
-import { useBackupFlow } from "@/hooks/useBackupFlow";
+import { useBackupFlow } from "@/hooks/backup/useBackupFlow";
 
 export default function BackupRoute(): ReactElement {
   const { fraction, lastSharedPart, errorMessage, startBackup, sharePart, cancelBackup } = useBackupFlow();

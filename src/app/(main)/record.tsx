@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 
 import { ActiveRecordingScreen } from "@/components/recording/ActiveRecordingScreen";
 import { MicrophoneDeniedScreen, RecordingFailedScreen } from "@/components/recording/RecordingErrorScreens";
-import { useRecording } from "@/hooks/useRecording";
+import { useRecording } from "@/hooks/recording/useRecording";
 import { recordingTheme, ThemeContext } from "@/theme/theme";
 
 export default function RecordRoute(): ReactElement {

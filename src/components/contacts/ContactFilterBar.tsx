@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { ContactSelection } from "@/hooks/useContactSelection";
+import type { ContactSelection } from "@/hooks/contacts/useContactSelection";
 import { spacing } from "@/theme/layout";
 
 import { Button } from "../ui/Button";

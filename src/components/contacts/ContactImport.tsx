@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 
-import { useContactSelection } from "@/hooks/useContactSelection";
+import { useContactSelection } from "@/hooks/contacts/useContactSelection";
 import { useAddressBook, useImportContacts } from "@/state/contacts";
 
 import {

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 
 import { formatCount } from "@/domain/text/formatText";
-import type { ContactSelection } from "@/hooks/useContactSelection";
+import type { ContactSelection } from "@/hooks/contacts/useContactSelection";
 import type { AddressBook } from "@/state/contacts";
 
 import { AddressBookNotices } from "./AddressBookNotices";

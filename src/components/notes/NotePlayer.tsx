@@ -5,7 +5,7 @@ import { formatDuration } from "@/domain/notes/formatDuration";
 import { resampleLevels } from "@/domain/notes/waveform";
 import { getAudioFileName } from "@/domain/records/mediaFiles";
 import type { Note } from "@/domain/records/records";
-import { usePlayback } from "@/hooks/usePlayback";
+import { usePlayback } from "@/hooks/notes/usePlayback";
 import { useMediaFileUri } from "@/state/mediaFiles";
 import { radii, spacing } from "@/theme/layout";
 import { useTheme } from "@/theme/theme";

@@ -2,8 +2,8 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { usePager } from "@/hooks/onboarding/usePager";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { usePager } from "@/hooks/usePager";
 
 import { ExtractionIllustration } from "./illustrations/ExtractionIllustration";
 import { RecordingIllustration } from "./illustrations/RecordingIllustration";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
+import { usePermissionStep } from "@/hooks/onboarding/usePermissionStep";
 import { useAndroidBackHandler } from "@/hooks/useAndroidBackHandler";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { usePermissionStep } from "@/hooks/usePermissionStep";
 
 import { PermissionIllustration } from "./illustrations/PermissionIllustration";
 import { OnboardingPanel } from "./OnboardingPanel";

@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { selectPastEvents } from "@/domain/people/pastEvents";
 import type { PersonDetail } from "@/domain/people/personDetail";
 import type { Fact, FollowUp } from "@/domain/records/records";
-import { useFollowUpActions } from "@/hooks/useFollowUpActions";
-import { useUndoableFactDeletion } from "@/hooks/useUndoableFactDeletion";
+import { useFollowUpActions } from "@/hooks/personDetail/useFollowUpActions";
+import { useUndoableFactDeletion } from "@/hooks/personDetail/useUndoableFactDeletion";
 import { useDateFormatter, useToday } from "@/state/dates";
 
 import { DetailRow } from "./DetailRow";

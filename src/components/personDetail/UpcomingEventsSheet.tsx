@@ -4,7 +4,7 @@ import { formatDayDistance } from "@/domain/dates/dateFormatter";
 import { type PersonDetail, selectUpcomingEvents } from "@/domain/people/personDetail";
 import type { ScheduledReminder } from "@/domain/reminders/scheduledReminder";
 import { joinCaptionParts } from "@/domain/text/formatText";
-import { useReminderActions } from "@/hooks/useReminderActions";
+import { useReminderActions } from "@/hooks/reminders/useReminderActions";
 import { useDateFormatter, useToday } from "@/state/dates";
 
 import { ReminderMenu } from "../reminders/ReminderMenu";

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { getGivenName } from "@/domain/people/names";
+import type { Recording } from "@/hooks/recording/useRecording";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import type { Recording } from "@/hooks/useRecording";
 import { usePersonSummary } from "@/state/personSummaries";
 import { radii, spacing } from "@/theme/layout";
 import { useTheme } from "@/theme/theme";

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement } from "react";
 
 import { getErrorMessage } from "@/domain/errors";
+import type { Recording } from "@/hooks/recording/useRecording";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import type { Recording } from "@/hooks/useRecording";
 import { usePermissionStatus } from "@/state/permissions";
 import { useOpenSystemSettings } from "@/state/system";
 

@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 
 import type { ReminderListRow } from "@/domain/reminders/reminderList";
 import type { ScheduledReminder } from "@/domain/reminders/scheduledReminder";
-import { useDaySelection } from "@/hooks/useDaySelection";
-import { useReminderActions } from "@/hooks/useReminderActions";
-import type { ReminderPages } from "@/hooks/useReminderPages";
+import { useDaySelection } from "@/hooks/reminders/useDaySelection";
+import { useReminderActions } from "@/hooks/reminders/useReminderActions";
+import type { ReminderPages } from "@/hooks/reminders/useReminderPages";
 import { useToday } from "@/state/dates";
 import { spacing } from "@/theme/layout";
 

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { formatDeletionEffect, formatReminderHeadline } from "@/domain/reminders/reminderText";
 import type { ScheduledReminder } from "@/domain/reminders/scheduledReminder";
 import { computeSnoozeDate, getSnoozeOptions, type SnoozeOption } from "@/domain/reminders/snoozeOptions";
-import type { ReminderActions } from "@/hooks/useReminderActions";
+import type { ReminderActions } from "@/hooks/reminders/useReminderActions";
 import { useDateFormatter, useToday } from "@/state/dates";
 
 import { EditReminderSheet } from "./EditReminderSheet";

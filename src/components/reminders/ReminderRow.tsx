@@ -11,7 +11,7 @@ import {
 } from "@/domain/reminders/reminderText";
 import type { ScheduledReminder } from "@/domain/reminders/scheduledReminder";
 import { joinCaptionParts } from "@/domain/text/formatText";
-import { COMPLETION_DELAY_MS, type ReminderActions } from "@/hooks/useReminderActions";
+import { COMPLETION_DELAY_MS, type ReminderActions } from "@/hooks/reminders/useReminderActions";
 import { useDateFormatter, useToday } from "@/state/dates";
 import { durationsMs, radii, spacing } from "@/theme/layout";
 import { useTheme } from "@/theme/theme";

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { formatDraftOrigin } from "@/domain/notes/draftText";
 import type { NoteDraft } from "@/domain/notes/noteDraft";
 import { getAudioFileName } from "@/domain/records/mediaFiles";
-import { usePlayback } from "@/hooks/usePlayback";
+import { usePlayback } from "@/hooks/notes/usePlayback";
 import { useDateFormatter } from "@/state/dates";
 
 import { IconButton } from "../ui/IconButton";

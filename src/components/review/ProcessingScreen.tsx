@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import type { NoteDraft } from "@/domain/notes/noteDraft";
+import { useDraftProcessing } from "@/hooks/review/useDraftProcessing";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useDraftProcessing } from "@/hooks/useDraftProcessing";
 import { tints } from "@/theme/colors";
 import { radii, spacing } from "@/theme/layout";
 import { useTheme } from "@/theme/theme";

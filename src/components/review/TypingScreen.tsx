@@ -4,8 +4,8 @@ import { StyleSheet } from "react-native";
 
 import { formatLengthCaption } from "@/domain/notes/draftText";
 import type { NoteDraft } from "@/domain/notes/noteDraft";
+import { type TypedNote, useTypedNote } from "@/hooks/review/useTypedNote";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { type TypedNote, useTypedNote } from "@/hooks/useTypedNote";
 import { useResetTranscription } from "@/state/drafts";
 import { spacing } from "@/theme/layout";
 

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
-import { useAppStartup } from "@/hooks/useAppStartup";
+import { useAppStartup } from "@/hooks/root/useAppStartup";
 import type { Adapters } from "@/services/interfaces/adapters";
 import type { Services } from "@/services/startServices";
 import { AppLockProvider } from "@/state/AppLockProvider";

@@ -5,7 +5,7 @@ import { ReminderSheet } from "@/components/reminders/ReminderSheet";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { useReminderPages } from "@/hooks/useReminderPages";
+import { useReminderPages } from "@/hooks/reminders/useReminderPages";
 
 export default function RemindersRoute(): ReactElement {
   const pages = useReminderPages();

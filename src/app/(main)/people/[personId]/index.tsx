@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { MissingPersonScreen } from "@/components/personDetail/MissingPersonScreen";
 import { PersonDetailScreen } from "@/components/personDetail/PersonDetailScreen";
 import { Screen } from "@/components/ui/Screen";
-import { usePersonRemoval } from "@/hooks/usePersonRemoval";
+import { usePersonRemoval } from "@/hooks/personDetail/usePersonRemoval";
 import { usePersonDetail } from "@/state/personDetail";
 
 export default function PersonDetailRoute(): ReactElement {

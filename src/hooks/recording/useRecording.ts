@@ -1,6 +1,7 @@
 import { router, useFocusEffect } from "expo-router";
 import { useCallback, useEffect, useEffectEvent, useState, useSyncExternalStore } from "react";
 
+import { navigateBack } from "@/hooks/navigation";
 import {
   createRecordingSession,
   type RecordingSession,
@@ -11,8 +12,6 @@ import { useCreateTypedDraft } from "@/state/drafts";
 import { useServices } from "@/state/services";
 import { usePlayHaptic } from "@/state/system";
 import { useShowToast } from "@/state/toasts";
-
-import { navigateBack } from "./navigation";
 
 export interface Recording {
   session: RecordingSession;

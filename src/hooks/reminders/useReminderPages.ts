@@ -1,10 +1,9 @@
 import { useMemo } from "react";
 
 import { createReminderRows, type ReminderList, type ReminderListRow } from "@/domain/reminders/reminderList";
+import { useGrowingLimit } from "@/hooks/useGrowingLimit";
 import { useToday } from "@/state/dates";
 import { useReminderList } from "@/state/reminders";
-
-import { useGrowingLimit } from "./useGrowingLimit";
 
 export interface ReminderPages extends Pick<ReminderList, "week" | "hasMore"> {
   rows: ReminderListRow[];

@@ -3,11 +3,10 @@ import { useState } from "react";
 
 import { getGivenName } from "@/domain/people/names";
 import type { PersonDetail } from "@/domain/people/personDetail";
+import { navigateBack } from "@/hooks/navigation";
 import type { MergePeopleInput } from "@/services/people/mergePeople";
 import { useDeletePerson, useMergePeople } from "@/state/personDetail";
 import { useShowToast } from "@/state/toasts";
-
-import { navigateBack } from "./navigation";
 
 interface PersonRemoval {
   /** The person as they were before a running or finished removal, for the screen to show until it closes. */
