@@ -38,6 +38,6 @@ export function ContactFilterBar({ selection }: { selection: ContactSelection })
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: 4, paddingHorizontal: spacing.screenMargin, paddingTop: 4 },
+  bar: { gap: 4, paddingHorizontal: spacing.screenMargin, paddingTop: spacing.gap, marginBottom: -5 },
   options: { justifyContent: "space-between" },
 });

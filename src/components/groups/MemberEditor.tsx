@@ -82,5 +82,5 @@ export function MemberEditor({ group }: { group: GroupSummary }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.screenMargin, paddingTop: 4, paddingBottom: spacing.smallGap },
+  search: { paddingHorizontal: spacing.screenMargin, paddingTop: spacing.gap },
 });

@@ -76,6 +76,6 @@ export function ReminderList({ pages, onAdd }: { pages: ReminderPages; onAdd(): 
 }
 
 const styles = StyleSheet.create({
-  sectionLabel: { paddingTop: 10, paddingBottom: 10 },
-  sectionEnd: { paddingBottom: spacing.smallGap },
+  sectionLabel: { paddingBottom: 10 },
+  sectionEnd: { paddingBottom: spacing.gap },
 });

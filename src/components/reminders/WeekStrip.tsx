@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   strip: {
     flexDirection: "row",
     marginHorizontal: spacing.screenMargin,
-    marginVertical: 4,
+    marginTop: spacing.gap,
     padding: 6,
     borderRadius: radii.tile,
   },

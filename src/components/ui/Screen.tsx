@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { createContext, type PropsWithChildren, type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -24,15 +24,22 @@ export function useScreenInsets(): ScreenInsets {
   };
 }
 
+/** 0 until the enclosing `Screen` has been measured. */
+export const ScreenHeightContext = createContext(0);
+
 /** The background and top inset of every screen. `header` stays in place while the children scroll. */
 export function Screen({ header, children }: PropsWithChildren<{ header?: ReactNode }>): ReactElement {
   const { colors } = useTheme();
   const { top } = useScreenInsets();
+  const [height, setHeight] = useState(0);
   return (
-    <View style={[styles.screen, { paddingTop: top, backgroundColor: colors.background }]}>
+    <View
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.screen, { paddingTop: top, backgroundColor: colors.background }]}
+    >
       <Background />
       {header}
-      {children}
+      <ScreenHeightContext value={height}>{children}</ScreenHeightContext>
     </View>
   );
 }
@@ -45,5 +52,5 @@ export function ScreenFooter({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  footer: { gap: spacing.smallGap, paddingHorizontal: spacing.screenMargin, paddingTop: spacing.gap },
+  footer: { gap: spacing.smallGap, paddingHorizontal: spacing.screenMargin, paddingTop: 4 },
 });

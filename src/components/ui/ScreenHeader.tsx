@@ -49,7 +49,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.gap,
     paddingHorizontal: spacing.screenMargin,
-    paddingBottom: spacing.smallGap,
   },
   titles: { flex: 1 },
   actions: { flexDirection: "row", gap: spacing.smallGap },

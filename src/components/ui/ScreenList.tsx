@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { spacing } from "@/theme/layout";
 
 import { useScreenInsets } from "./Screen";
+import { ScrollViewport, TOP_FADE_HEIGHT } from "./ScrollViewport";
 
 interface ScreenListProps<Item> extends FlashListProps<Item> {
   ref?: RefObject<FlashListRef<Item> | null>;
@@ -26,23 +27,25 @@ export function ScreenList<Item>({
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [listRef, scrollResetKey]);
 
   return (
-    <FlashList
-      ref={listRef}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      onEndReachedThreshold={1}
-      // Otherwise a row that moves to the top of the list is left above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{
-        ...styles.content,
-        paddingBottom: hasTabBar ? tabBarClearance : spacing.screenMargin,
-      }}
-      {...listProps}
-    />
+    <ScrollViewport hasTabBar={hasTabBar}>
+      <FlashList
+        ref={listRef}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        onEndReachedThreshold={1}
+        // Otherwise a row that moves to the top of the list is left above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{
+          ...styles.content,
+          paddingBottom: hasTabBar ? tabBarClearance : spacing.screenMargin,
+        }}
+        {...listProps}
+      />
+    </ScrollViewport>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin, paddingTop: 4 },
+  content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin, paddingTop: TOP_FADE_HEIGHT },
 });

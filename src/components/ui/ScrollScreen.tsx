@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 import { sizes, spacing } from "@/theme/layout";
 
 import { Screen, ScreenFooter, useScreenInsets } from "./Screen";
+import { ScrollViewport, TOP_FADE_HEIGHT } from "./ScrollViewport";
 
 interface ScrollScreenProps {
   header?: ReactNode;
@@ -26,18 +27,20 @@ export function ScrollScreen({
   const bottomClearance = hasTabBar ? tabBarClearance : bottom + spacing.gap;
   return (
     <Screen header={header}>
-      <KeyboardAwareScrollView
-        bottomOffset={FOCUSED_FIELD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-        style={styles.scrollView}
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: footer ? spacing.screenMargin : bottomClearance },
-        ]}
-      >
-        {children}
-      </KeyboardAwareScrollView>
+      <ScrollViewport hasTabBar={hasTabBar}>
+        <KeyboardAwareScrollView
+          bottomOffset={FOCUSED_FIELD_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          style={styles.scrollView}
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: footer ? spacing.screenMargin : bottomClearance },
+          ]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      </ScrollViewport>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottom - spacing.gap }}>
           <ScreenFooter>{footer}</ScreenFooter>
@@ -49,5 +52,10 @@ export function ScrollScreen({
 
 const styles = StyleSheet.create({
   scrollView: { flex: 1 },
-  content: { flexGrow: 1, gap: spacing.gap, paddingHorizontal: spacing.screenMargin, paddingTop: 4 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.gap,
+    paddingHorizontal: spacing.screenMargin,
+    paddingTop: TOP_FADE_HEIGHT,
+  },
 });

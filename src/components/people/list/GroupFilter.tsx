@@ -40,6 +40,6 @@ export function GroupFilter({ groups, selectedId, onSelect }: GroupFilterProps):
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
+  scrollView: { flexGrow: 0, flexShrink: 0, marginTop: 7, marginBottom: -5 },
   chips: { gap: spacing.smallGap, paddingHorizontal: spacing.screenMargin },
 });

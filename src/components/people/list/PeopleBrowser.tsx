@@ -64,6 +64,6 @@ export function PeopleBrowser(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.screenMargin, paddingTop: 4, paddingBottom: 7 },
-  overview: { gap: spacing.gap, paddingTop: 3, paddingBottom: spacing.smallGap },
+  search: { paddingHorizontal: spacing.screenMargin, paddingTop: spacing.gap },
+  overview: { gap: spacing.gap, paddingBottom: spacing.smallGap },
 });
