@@ -20,7 +20,8 @@ export default defineConfig({
     locale: "en-GB",
     timezoneId: "Europe/Berlin",
     contextOptions: { reducedMotion: "reduce" },
-    launchOptions: { executablePath: findChromium() },
+    // Without a GPU, plain software rendering is faster than an emulated one.
+    launchOptions: { executablePath: findChromium(), args: ["--disable-gpu"] },
   },
   projects: [
     {
