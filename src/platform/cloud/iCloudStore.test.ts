@@ -1,5 +1,5 @@
 import { Directory, Paths } from "expo-file-system";
-import { CloudStorage } from "react-native-cloud-storage";
+import { NativeModules, Platform } from "react-native";
 
 import { CloudAccessError, DownloadPendingError } from "@/services/interfaces/cloudStore";
 
@@ -11,11 +11,20 @@ import {
 } from "../../../test/support/cloud/cloudStoreContract";
 import { createICloudDouble } from "../../../test/support/cloud/iCloudDouble";
 
-jest.mock("react-native-cloud-storage", () => ({ CloudStorage: {} }));
+// The library's own JavaScript runs. It looks its native module up when it is imported.
+jest.mock("react-native-cloud-storage", () => {
+  jest.requireActual("react-native").NativeModules.CloudStorageCloudKit = {};
+  return jest.requireActual("react-native-cloud-storage");
+});
+
+// Under the Android preset, the library would choose Google Drive.
+beforeAll(() => {
+  jest.replaceProperty(Platform, "OS", "ios");
+});
 
 async function createSubject() {
   const double = createICloudDouble();
-  Object.assign(CloudStorage, double.cloudStorage);
+  Object.assign(NativeModules.CloudStorageCloudKit, double.nativeStorage);
   const store = createICloudStore(double.metadata);
   await store.list();
   return { ...double, store, makeUnavailable: () => Object.assign(double.state, { accountId: null }) };

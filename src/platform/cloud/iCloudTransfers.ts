@@ -1,6 +1,6 @@
 import { once } from "es-toolkit";
 import { Directory, File, Paths } from "expo-file-system";
-import { CloudStorage } from "react-native-cloud-storage";
+import { CloudStorage, CloudStorageScope } from "react-native-cloud-storage";
 
 // The library copies binary content only between files, so each transfer goes through a temporary one.
 
@@ -27,7 +27,8 @@ async function withTemporaryFile<Result>(
 
 export function copyFromContainer(name: string): Promise<Uint8Array> {
   return withTemporaryFile(async (file, path) => {
-    await CloudStorage.downloadFile(name, path);
+    // Without `scope`, the library calls `triggerSync` instead, and copies nothing.
+    await CloudStorage.downloadFile(name, path, CloudStorageScope.AppData);
     return file.bytes();
   });
 }

@@ -7,7 +7,7 @@ function createLibraryError(code: string) {
   return Object.assign(new Error(code), { code });
 }
 
-/** Stands in for react-native-cloud-storage 3.1.0 and the metadata module, with the checks of their Swift code. */
+/** Stands in for CloudStorageCloudKit.swift and ICloudMetadataModule.swift, with the checks that they make. */
 export function createICloudDouble() {
   /** The container's directory on this device. A file that is not downloaded is there as `.<name>.icloud`. */
   const localFiles = new Map<string, Uint8Array>();
@@ -23,10 +23,10 @@ export function createICloudDouble() {
     items.set(name, { name, sizeBytes: bytes.length, modifiedAtSec: timeSec, ...flags });
   }
 
-  const cloudStorage = {
+  const nativeStorage = {
     isCloudAvailable: async () => state.accountId !== null,
-    exists: async (name: string) => localFiles.has(name),
-    async unlink(name: string) {
+    fileExists: async (name: string) => localFiles.has(name),
+    async deleteFile(name: string) {
       if (!localFiles.delete(name)) throw createLibraryError("ERR_DELETE_ERROR");
       items.delete(name.replace(/^\.(.*)\.icloud$/, "$1"));
     },
@@ -69,5 +69,5 @@ export function createICloudDouble() {
     setItem(name, bytes, "remote");
   }
 
-  return { cloudStorage, metadata, state, items, events, addRemoteFile };
+  return { nativeStorage, metadata, state, items, events, addRemoteFile };
 }
