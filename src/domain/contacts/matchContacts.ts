@@ -44,7 +44,7 @@ function areBirthdaysCompatible(left: Birthday | null, right: Birthday | null): 
 }
 
 /**
- * Pairs each contact with at most one person, and each person with at most one contact: first through `links`,
+ * Pairs each contact with at most one person: first through `links`, several of which can lead to a merged person,
  * then wherever exactly one remaining contact and one remaining person share a key.
  */
 export function matchContacts(
@@ -52,7 +52,8 @@ export function matchContacts(
   people: readonly PersonSummary[],
   links: ContactLinks,
 ): ContactMatch[] {
-  const unmatchedPeople = new Map(people.map((person) => [person.id, person]));
+  const peopleById = new Map(people.map((person) => [person.id, person]));
+  const unmatchedPeople = new Map(peopleById);
   const personByContactId = new Map<string, PersonSummary>();
 
   function addMatch(contact: ContactDetails, person: PersonSummary): void {
@@ -62,7 +63,7 @@ export function matchContacts(
 
   for (const contact of contacts) {
     const personId = links.get(contact.id);
-    const person = personId && unmatchedPeople.get(personId);
+    const person = personId && peopleById.get(personId);
     if (person) addMatch(contact, person);
   }
 

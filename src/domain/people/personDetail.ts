@@ -2,7 +2,7 @@ import type { PersonRecords } from "./personRecords";
 import type { CalendarDate } from "../dates/calendarDate";
 import type { VisibleGroup } from "../groups/mergeSameNamedGroups";
 import { findNewestRecord } from "../records/findNewestRecord";
-import type { Reminder } from "../records/records";
+import { isEventReminder } from "../reminders/isEventReminder";
 import type { KeepInTouchInterval } from "../reminders/occurrences";
 import type { ScheduledReminder } from "../reminders/scheduledReminder";
 
@@ -12,8 +12,6 @@ export interface PersonDetail extends PersonRecords {
   /** Sorted by the date of the event. Empty while the person's reminders are paused. */
   scheduledReminders: ScheduledReminder[];
 }
-
-const EVENT_KINDS: Reminder["kind"][] = ["trip", "milestone", "custom"];
 
 export function getPhotoId({ photos }: PersonRecords): string | null {
   return findNewestRecord(photos)?.id ?? null;
@@ -35,6 +33,6 @@ export function selectUpcomingEvents(
   today: CalendarDate,
 ): ScheduledReminder[] {
   return scheduledReminders.filter(
-    ({ kind, occurrenceDate }) => EVENT_KINDS.includes(kind) && occurrenceDate >= today,
+    (reminder) => isEventReminder(reminder) && reminder.occurrenceDate >= today,
   );
 }

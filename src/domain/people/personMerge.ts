@@ -1,11 +1,12 @@
-import { isEqual, union, uniqBy } from "es-toolkit";
+import { compact, isEqual, union } from "es-toolkit";
 
 import type { Birthday } from "./birthday";
+import { omitKnownDetails } from "./omitKnownDetails";
 import { getKeepInTouchInterval, getPhotoId } from "./personDetail";
 import type { PersonRecords } from "./personRecords";
-import { getFactKey } from "../facts/factKey";
 import { findNewestRecord } from "../records/findNewestRecord";
 import type { Person, Reminder } from "../records/records";
+import { isSingleInstanceReminder } from "../reminders/activeReminders";
 import type { KeepInTouchInterval } from "../reminders/occurrences";
 
 /** What a person has only one of. */
@@ -77,7 +78,7 @@ function resolveValue<Field extends MergeField>(
 }
 
 /** Keeps an existing birthday and keep-in-touch reminder, because a new one could fire a second time. */
-function mergeReminders(
+function selectSingleInstanceReminders(
   pair: MergePair,
   birthday: Birthday | null,
   interval: KeepInTouchInterval | null,
@@ -89,11 +90,7 @@ function mergeReminders(
   const keepInTouchReminders = reminders.filter(
     ({ kind, keepInTouchInterval }) => kind === "keepInTouch" && keepInTouchInterval === interval,
   );
-  return [
-    findNewestRecord(birthdayReminders),
-    findNewestRecord(keepInTouchReminders),
-    ...reminders.filter(({ kind }) => kind !== "birthday" && kind !== "keepInTouch"),
-  ].filter((reminder) => reminder !== undefined);
+  return compact([findNewestRecord(birthdayReminders), findNewestRecord(keepInTouchReminders)]);
 }
 
 /**
@@ -105,6 +102,7 @@ export function mergePersonRecords(pair: MergePair, choices: MergeChoices): Pers
   const [kept, removed] = first.person.id < second.person.id ? [first, second] : [second, first];
   const birthday = resolveValue(pair, choices, "birthday");
   const photoId = resolveValue(pair, choices, "photoId");
+  const movedDetails = omitKnownDetails(removed, kept);
   return {
     person: {
       ...kept.person,
@@ -116,9 +114,14 @@ export function mergePersonRecords(pair: MergePair, choices: MergeChoices): Pers
       groupIds: union(kept.person.groupIds, removed.person.groupIds),
     },
     notes: [...kept.notes, ...removed.notes].sort((left, right) => right.recordedAt - left.recordedAt),
-    facts: uniqBy([...kept.facts, ...removed.facts], getFactKey),
-    followUps: [...kept.followUps, ...removed.followUps],
-    reminders: mergeReminders(pair, birthday, resolveValue(pair, choices, "keepInTouchInterval")),
+    facts: [...kept.facts, ...movedDetails.facts],
+    followUps: [...kept.followUps, ...movedDetails.followUps],
+    reminders: [
+      ...selectSingleInstanceReminders(pair, birthday, resolveValue(pair, choices, "keepInTouchInterval")),
+      ...[...kept.reminders, ...movedDetails.reminders].filter(
+        (reminder) => !isSingleInstanceReminder(reminder),
+      ),
+    ],
     photos: [...kept.photos, ...removed.photos].filter(({ id }) => id === photoId),
   };
 }

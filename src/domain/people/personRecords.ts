@@ -15,15 +15,12 @@ export interface PersonRecords extends DetailRecords {
   photos: RecordByType["photo"][];
 }
 
-export function listRecordIds({
-  person,
-  notes,
-  facts,
-  followUps,
-  reminders,
-  photos,
-}: PersonRecords): string[] {
-  return [person, ...notes, ...facts, ...followUps, ...reminders, ...photos].map(({ id }) => id);
+export function listDetailIds({ facts, followUps, reminders }: DetailRecords): string[] {
+  return [...facts, ...followUps, ...reminders].map(({ id }) => id);
+}
+
+export function listRecordIds({ person, notes, photos, ...details }: PersonRecords): string[] {
+  return [person, ...notes, ...photos].map(({ id }) => id).concat(listDetailIds(details));
 }
 
 /** Returns "2 notes, 1 recording and 3 interests", or an empty string when there are no records. */

@@ -1,7 +1,10 @@
 import { findNewestRecord } from "../records/findNewestRecord";
 import type { FollowUp, Person, Reminder } from "../records/records";
 
-const SINGLE_INSTANCE_KINDS: Reminder["kind"][] = ["birthday", "keepInTouch"];
+/** True for the kinds of which a person has at most one. */
+export function isSingleInstanceReminder({ kind }: Reminder): boolean {
+  return kind === "birthday" || kind === "keepInTouch";
+}
 
 /** The follow-up decides the text, date and completion, because the two records sync separately. */
 function applyFollowUp(reminder: Reminder, followUps: readonly FollowUp[]): Reminder[] {
@@ -14,9 +17,7 @@ function applyFollowUp(reminder: Reminder, followUps: readonly FollowUp[]): Remi
 /** Whether two reminders of one person are the same record, or duplicates made on two devices. */
 export function isSameSubject(reminder: Reminder, other: Reminder): boolean {
   if (reminder.followUpId !== null) return reminder.followUpId === other.followUpId;
-  return SINGLE_INSTANCE_KINDS.includes(reminder.kind)
-    ? reminder.kind === other.kind
-    : reminder.id === other.id;
+  return isSingleInstanceReminder(reminder) ? reminder.kind === other.kind : reminder.id === other.id;
 }
 
 /** Returns those of one person's reminders that count. Of duplicates made on two devices, that is the newest. */

@@ -18,6 +18,15 @@ export async function addContactLinks(db: QueryRunner, links: ContactLinks): Pro
   await writeDeviceState(db, CONTACT_LINKS_KEY, [...allLinks]);
 }
 
+export async function reassignContactLinks(
+  db: QueryRunner,
+  previousPersonId: string,
+  personId: string,
+): Promise<void> {
+  const links = [...(await readContactLinks(db))].filter(([, linkedId]) => linkedId === previousPersonId);
+  await addContactLinks(db, new Map(links.map(([contactId]) => [contactId, personId])));
+}
+
 export function clearContactLinks(db: QueryRunner): Promise<void> {
   return writeDeviceState(db, CONTACT_LINKS_KEY, []);
 }

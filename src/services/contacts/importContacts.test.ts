@@ -19,6 +19,7 @@ import { createTestNote, createTestPerson } from "../../../test/support/testReco
 import { recordTables } from "../database/schema/recordTables";
 import { listGroups } from "../groups/groupReads";
 import type { Contact } from "../interfaces/contactSource";
+import { mergePeople } from "../people/mergePeople";
 import { findPersonSummaries } from "../people/personSummaries";
 import { type PersonFields, updatePersonFields } from "../people/personWrites";
 import { writeRecords } from "../records/writeRecords";
@@ -48,6 +49,11 @@ async function runImport(services: TestServices, request: Partial<ContactImportR
   const { contacts } = await listContacts(services);
   const selectedIds = new Set(contacts.map(({ id }) => id));
   return importContacts(services, { contacts, selectedIds, groupNames: [], ...request });
+}
+
+async function mergeBothPeople(services: TestServices) {
+  const [person, otherPerson] = await listPeople(services);
+  await mergePeople(services, { personId: person!.id, otherPersonId: otherPerson!.id, choices: {} });
 }
 
 async function listMatches(services: TestServices) {
@@ -178,6 +184,27 @@ describe("a repeated import", () => {
     await runImport(services);
 
     expect(await listPeople(services)).toMatchObject([{ name: "Magdalena" }]);
+  });
+
+  test("two contacts whose people were merged stay one person", async () => {
+    const services = await createServicesWithContacts([{ name: "Sara" }, { name: "Sarah" }]);
+    await runImport(services);
+    await mergeBothPeople(services);
+
+    await runImport(services);
+
+    expect(await listPeople(services)).toHaveLength(1);
+  });
+
+  test("a merged person gains one photo when both contacts have one", async () => {
+    const services = await createServicesWithContacts([{ name: "Sara" }, { name: "Sarah" }]);
+    await runImport(services);
+    await mergeBothPeople(services);
+    for (const contact of services.contactSource.contacts) contact.photoUri = PHOTO_URI;
+
+    await runImport(services);
+
+    expect(await services.fileStore.listNames()).toHaveLength(1);
   });
 
   test("edited fields are not overwritten", async () => {

@@ -1,5 +1,5 @@
 import { Mutex } from "async-mutex";
-import { compact, keyBy } from "es-toolkit";
+import { compact, keyBy, uniqBy } from "es-toolkit";
 
 import type { ContactDetails } from "@/domain/contacts/contactDetails";
 import type { ContactImportResult } from "@/domain/contacts/contactText";
@@ -32,7 +32,11 @@ async function findSelectedMatches(
   db: QueryRunner,
   { contacts, selectedIds }: ContactImportRequest,
 ): Promise<ContactMatch[]> {
-  return (await findContactMatches(db, contacts)).filter(({ contact }) => selectedIds.has(contact.id));
+  const matches = (await findContactMatches(db, contacts)).filter(({ contact }) =>
+    selectedIds.has(contact.id),
+  );
+  // Two contacts of one merged person would each create that person's next version.
+  return uniqBy(matches, ({ contact, person }) => person ?? contact);
 }
 
 async function storeContacts(

@@ -1,14 +1,14 @@
 import { eq } from "drizzle-orm";
+import { uniqBy } from "es-toolkit";
 
-import { factTextSchema, interestSchema } from "@/domain/inputSchemas";
+import { getFactKey } from "@/domain/facts/factKey";
+import { parseFactText } from "@/domain/facts/parseFactText";
 import type { Fact } from "@/domain/records/records";
-import { normalizeText } from "@/domain/text/normalizeText";
-import { parseInput } from "@/domain/validation";
 
 import { facts } from "../database/schema/recordTables";
 import type { RecordTransaction } from "../records/recordTransaction";
 
-/** Inserts one fact per text, except for texts that the person already has in that kind. */
+/** Inserts one fact per text, except for the facts that the person already has. */
 export async function insertMissingFacts(
   transaction: RecordTransaction,
   fields: Pick<Fact, "personId" | "noteId" | "kind">,
@@ -16,15 +16,10 @@ export async function insertMissingFacts(
 ): Promise<void> {
   if (texts.length === 0) return;
   const storedFacts = await transaction.db.select().from(facts).where(eq(facts.personId, fields.personId));
-  const knownTexts = new Set(
-    storedFacts.filter(({ kind }) => kind === fields.kind).map(({ text }) => normalizeText(text)),
-  );
+  const storedKeys = new Set(storedFacts.map(getFactKey));
+  const newFacts = texts.map((text) => ({ ...fields, text: parseFactText({ kind: fields.kind, text }) }));
 
-  for (const input of texts) {
-    const text = parseInput(fields.kind === "interest" ? interestSchema : factTextSchema, input);
-    const normalizedText = normalizeText(text);
-    if (knownTexts.has(normalizedText)) continue;
-    knownTexts.add(normalizedText);
-    await transaction.insert("fact", { ...fields, text });
+  for (const fact of uniqBy(newFacts, getFactKey)) {
+    if (!storedKeys.has(getFactKey(fact))) await transaction.insert("fact", fact);
   }
 }

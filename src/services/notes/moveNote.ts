@@ -1,12 +1,12 @@
-import { mapValues, partition, pick } from "es-toolkit";
+import { difference, mapValues, pick } from "es-toolkit";
 
-import { getFactKey } from "@/domain/facts/factKey";
 import type { MovableField, NoteRecipient } from "@/domain/notes/noteMove";
-import type { Fact } from "@/domain/records/records";
+import { omitKnownDetails } from "@/domain/people/omitKnownDetails";
+import { listDetailIds } from "@/domain/people/personRecords";
 
 import { readDetailRecords } from "../people/personDetail";
 import { insertPerson, updatePersonFields } from "../people/personWrites";
-import { reassignRecords } from "../people/reassignRecords";
+import { reassignDetails } from "../people/reassignRecords";
 import { getRecord } from "../records/readRecords";
 import type { RecordTransaction } from "../records/recordTransaction";
 import { writeRecords } from "../records/writeRecords";
@@ -19,16 +19,18 @@ export interface MoveNoteInput {
   fields: MovableField[];
 }
 
-/** Deletes those of `facts` that the recipient already has, and moves the others. */
-async function moveFacts(transaction: RecordTransaction, facts: Fact[], recipientId: string): Promise<void> {
+/** Deletes the note's details that the recipient already has, and moves the others. */
+async function moveDetails(
+  transaction: RecordTransaction,
+  noteId: string,
+  recipientId: string,
+): Promise<void> {
+  const details = await readDetailRecords(transaction.db, "noteId", noteId);
   const recipientDetails = await readDetailRecords(transaction.db, "personId", recipientId);
-  const knownKeys = new Set(recipientDetails.facts.map(getFactKey));
-  const [duplicateFacts, newFacts] = partition(
-    facts.filter(({ personId }) => personId !== recipientId),
-    (fact) => knownKeys.has(getFactKey(fact)),
-  );
-  await transaction.remove(duplicateFacts.map(({ id }) => id));
-  await reassignRecords(transaction, "fact", newFacts, recipientId);
+  const movedDetails = omitKnownDetails(details, recipientDetails);
+  const keptIds = [...listDetailIds(movedDetails), ...listDetailIds(recipientDetails)];
+  await reassignDetails(transaction, movedDetails, recipientId);
+  await transaction.remove(difference(listDetailIds(details), keptIds));
 }
 
 async function movePersonFields(
@@ -50,16 +52,13 @@ export function moveNote(
 ): Promise<string> {
   return writeRecords(context, async (transaction) => {
     const note = await getRecord(transaction.db, "note", noteId);
-    const details = await readDetailRecords(transaction.db, "noteId", noteId);
     const { id: recipientId } =
       recipient.id === null
         ? await insertPerson(transaction, { name: recipient.name })
         : await getRecord(transaction.db, "person", recipient.id);
 
     await transaction.update("note", noteId, { personId: recipientId });
-    await moveFacts(transaction, details.facts, recipientId);
-    await reassignRecords(transaction, "followUp", details.followUps, recipientId);
-    await reassignRecords(transaction, "reminder", details.reminders, recipientId);
+    await moveDetails(transaction, noteId, recipientId);
     if (fields.length > 0) await movePersonFields(transaction, fields, note.personId, recipientId);
     return recipientId;
   });

@@ -46,6 +46,19 @@ export async function editReview(
   context.changes.emit("deviceState");
 }
 
+/** Makes `personId` the chosen person of each draft for which the user chose `previousPersonId`. */
+export async function reassignReviews(
+  db: QueryRunner,
+  previousPersonId: string,
+  personId: string,
+): Promise<void> {
+  for (const draft of await db.select().from(noteDrafts)) {
+    if (getChosenPersonId(draft) !== previousPersonId) continue;
+    const edits = { ...draft.edits, personChoice: { type: "existing", personId } } as const;
+    await db.update(noteDrafts).set({ edits }).where(eq(noteDrafts.id, draft.id));
+  }
+}
+
 /** Returns the groups of the latest note's person if that note is from `date`, and so likely from the same event. */
 export function listSameDayGroups({ database }: ServiceContext, date: CalendarDate): Promise<VisibleGroup[]> {
   return database.read(async (db) => {

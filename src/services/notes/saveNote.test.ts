@@ -1,3 +1,5 @@
+import type { SQLiteTable } from "drizzle-orm/sqlite-core";
+
 import type { Extraction } from "@/domain/extraction/extraction";
 
 import { discardDraft, listDrafts } from "./drafts";
@@ -7,8 +9,8 @@ import { createTestServices, type TestServices } from "../../../test/support/cre
 import { createReviewDraft, readDraftRows } from "../../../test/support/testDrafts";
 import { createTestPerson } from "../../../test/support/testRecords";
 import { facts, followUps, groups, notes, people, reminders } from "../database/schema/recordTables";
+import { addFact } from "../facts/facts";
 import { updateSettings } from "../settings/settings";
-import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 
 const LENA: Partial<Extraction> = {
   candidateName: "Lena",
@@ -145,4 +147,13 @@ test("an accepted change replaces the stored how-we-met text", async () => {
   await saveNote(services, draftId);
 
   expect(await readRows(people)).toMatchObject([{ howWeMet: LENA.howWeMet }]);
+});
+
+test("a story that was already added by hand is not saved again", async () => {
+  const { id: personId } = await createTestPerson(services, { name: "Lena" });
+  await addFact(services, { personId, noteId: null, kind: "detail", text: "night nurse" });
+
+  await saveNote(services, await createReviewDraft(services, { facts: ["Night nurse"] }, personId));
+
+  expect(await readRows(facts)).toMatchObject([{ text: "night nurse" }]);
 });

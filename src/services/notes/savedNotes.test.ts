@@ -77,6 +77,38 @@ describe("moveNote", () => {
     expect(await getPersonDetail(services, noor.id)).toMatchObject({ facts: [{ text: "Ceramics" }] });
   });
 
+  test("does not duplicate a follow-up or trip of the recipient", async () => {
+    const { services, note } = await createNoteWithDetails();
+    const noor = await createTestPerson(services, { name: "Noor" });
+    await createTestFollowUp(services, {
+      personId: noor.id,
+      text: "Send the podcast",
+      dueDate: "2027-01-15",
+    });
+    await createTestReminder(services, {
+      personId: noor.id,
+      kind: "trip",
+      title: "Lisbon",
+      eventDate: "2027-01-20",
+    });
+
+    await moveNote(services, { noteId: note.id, recipient: noor, fields: [] });
+
+    expect(await getPersonDetail(services, noor.id)).toMatchObject({
+      followUps: [{ text: "Send the podcast" }],
+      scheduledReminders: [{ title: "Send the podcast" }, { title: "Lisbon" }],
+    });
+  });
+
+  test("keeps the details when the note already belongs to the recipient", async () => {
+    const { services, lena, note } = await createNoteWithDetails();
+    const expectedDetail = await getPersonDetail(services, lena.id);
+
+    await moveNote(services, { noteId: note.id, recipient: lena, fields: [] });
+
+    expect(await getPersonDetail(services, lena.id)).toEqual(expectedDetail);
+  });
+
   test("moves a selected birthday with its reminder", async () => {
     const services = await createTestServices();
     const lena = await createTestPerson(services, { name: "Lena", birthday: BIRTHDAY });

@@ -1,5 +1,5 @@
 import { getSavedTranscriptSchema } from "@/domain/notes/savedTranscript";
-import type { DetailRecords } from "@/domain/people/personRecords";
+import { type DetailRecords, listDetailIds } from "@/domain/people/personRecords";
 import { parseInput } from "@/domain/validation";
 
 import { readDetailRecords } from "../people/personDetail";
@@ -39,7 +39,6 @@ export function deleteNote(
   return writeRecords(context, async (transaction) => {
     await transaction.remove([noteId]);
     if (!includesDetails) return;
-    const { facts, followUps, reminders } = await readDetailRecords(transaction.db, "noteId", noteId);
-    await transaction.remove([...facts, ...followUps, ...reminders].map(({ id }) => id));
+    await transaction.remove(listDetailIds(await readDetailRecords(transaction.db, "noteId", noteId)));
   });
 }

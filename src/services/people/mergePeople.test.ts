@@ -4,12 +4,15 @@ import { getPhotoFileName } from "@/domain/records/mediaFiles";
 import { mergePeople } from "./mergePeople";
 import { getPersonDetail } from "./personDetail";
 import { createTestServices } from "../../../test/support/createTestServices";
+import { createReviewDraft } from "../../../test/support/testDrafts";
 import {
   createTestFollowUp,
   createTestNote,
   createTestPerson,
   createTestReminder,
 } from "../../../test/support/testRecords";
+import { updateFollowUp } from "../followUps/followUps";
+import { getReview } from "../notes/reviews";
 import { choosePhoto } from "../photos/photos";
 
 type PersonOptions = Partial<Parameters<typeof createTestPerson>[1]>;
@@ -111,6 +114,23 @@ test("a fact that both have is kept once", async () => {
 
 test("the follow-ups and trips of both stay scheduled", async () => {
   const { services, sara, sarah, mergeDuplicates } = await createDuplicates();
+  for (const { id: personId, name } of [sara, sarah]) {
+    await createTestFollowUp(services, { personId, text: `Call ${name}`, dueDate: "2027-01-15" });
+    await createTestReminder(services, {
+      personId,
+      kind: "trip",
+      title: `${name} flies`,
+      eventDate: "2027-01-20",
+    });
+  }
+
+  const { scheduledReminders } = await mergeDuplicates();
+
+  expect(scheduledReminders.map(({ kind }) => kind)).toEqual(["followup", "followup", "trip", "trip"]);
+});
+
+test("a follow-up and a trip that both have are scheduled once", async () => {
+  const { services, sara, sarah, mergeDuplicates } = await createDuplicates();
   for (const { id: personId } of [sara, sarah]) {
     await createTestFollowUp(services, { personId, text: "Call", dueDate: "2027-01-15" });
     await createTestReminder(services, { personId, kind: "trip", title: "Lisbon", eventDate: "2027-01-20" });
@@ -118,7 +138,28 @@ test("the follow-ups and trips of both stay scheduled", async () => {
 
   const { scheduledReminders } = await mergeDuplicates();
 
-  expect(scheduledReminders.map(({ kind }) => kind)).toEqual(["followup", "followup", "trip", "trip"]);
+  expect(scheduledReminders.map(({ kind }) => kind)).toEqual(["followup", "trip"]);
+});
+
+test("an open follow-up is not a duplicate of a completed one", async () => {
+  const { services, sara, sarah, mergeDuplicates } = await createDuplicates();
+  await createTestFollowUp(services, { personId: sara.id, text: "Call" });
+  const { id } = await createTestFollowUp(services, { personId: sarah.id, text: "Call" });
+  await updateFollowUp(services, { id, done: true });
+
+  expect((await mergeDuplicates()).followUps).toHaveLength(2);
+});
+
+test("a draft about either person is about the merged person", async () => {
+  const { services, sara, sarah, mergeDuplicates } = await createDuplicates();
+  const saraDraftId = await createReviewDraft(services, { candidateName: "Tom" }, sara.id);
+  const sarahDraftId = await createReviewDraft(services, { candidateName: "Tom" }, sarah.id);
+
+  const { person } = await mergeDuplicates();
+
+  const expectedReview = { subject: { person: { id: person.id } } };
+  expect(await getReview(services, saraDraftId)).toMatchObject(expectedReview);
+  expect(await getReview(services, sarahDraftId)).toMatchObject(expectedReview);
 });
 
 test("only the chosen keep-in-touch interval remains", async () => {

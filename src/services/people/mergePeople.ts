@@ -5,7 +5,9 @@ import { listRecordIds } from "@/domain/people/personRecords";
 import { PERSON_FIELD_NAMES } from "@/domain/records/records";
 
 import { readPersonRecords } from "./personDetail";
-import { reassignRecords } from "./reassignRecords";
+import { reassignDetails, reassignRecords } from "./reassignRecords";
+import { reassignContactLinks } from "../contacts/contactLinks";
+import { reassignReviews } from "../notes/reviews";
 import { getRecord } from "../records/readRecords";
 import { writeRecords } from "../records/writeRecords";
 import type { ServiceContext } from "../serviceContext";
@@ -29,14 +31,15 @@ export function mergePeople(
     ];
     const merged = mergePersonRecords(pair, choices);
     const mergedId = merged.person.id;
+    const removedId = mergedId === personId ? otherPersonId : personId;
 
     await transaction.update("person", mergedId, pick(merged.person, PERSON_FIELD_NAMES));
     await reassignRecords(transaction, "note", merged.notes, mergedId);
-    await reassignRecords(transaction, "fact", merged.facts, mergedId);
-    await reassignRecords(transaction, "followUp", merged.followUps, mergedId);
-    await reassignRecords(transaction, "reminder", merged.reminders, mergedId);
+    await reassignDetails(transaction, merged, mergedId);
     await reassignRecords(transaction, "photo", merged.photos, mergedId);
     await transaction.remove(difference(pair.flatMap(listRecordIds), listRecordIds(merged)));
+    await reassignContactLinks(db, removedId, mergedId);
+    await reassignReviews(db, removedId, mergedId);
     return mergedId;
   });
 }

@@ -1,3 +1,4 @@
+import type { DetailRecords } from "@/domain/people/personRecords";
 import type { RecordType } from "@/domain/records/records";
 
 import type { RecordTransaction } from "../records/recordTransaction";
@@ -11,4 +12,14 @@ export async function reassignRecords(
   for (const record of records) {
     if (record.personId !== personId) await transaction.update(type, record.id, { personId });
   }
+}
+
+export async function reassignDetails(
+  transaction: RecordTransaction,
+  details: DetailRecords,
+  personId: string,
+): Promise<void> {
+  await reassignRecords(transaction, "fact", details.facts, personId);
+  await reassignRecords(transaction, "followUp", details.followUps, personId);
+  await reassignRecords(transaction, "reminder", details.reminders, personId);
 }
