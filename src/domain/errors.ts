@@ -3,7 +3,7 @@ export class UserFacingError extends Error {
   override name = "UserFacingError";
 }
 
-const STORAGE_FULL_MESSAGE =
+export const STORAGE_FULL_MESSAGE =
   "Your phone’s storage is full. Nothing was lost. Free up some space, then try again.";
 const UNEXPECTED_ERROR_MESSAGE = "That didn’t work. Nothing was lost, so please try again.";
 

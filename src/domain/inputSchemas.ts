@@ -21,7 +21,7 @@ export const factTextSchema = createTextSchema({
 /** Also the text of a follow-up, trip or milestone, which becomes its reminder's title. */
 export const reminderTitleSchema = createTextSchema({
   maxLength: 200,
-  requiredMessage: "Enter what it's about.",
+  requiredMessage: "Enter what it’s about.",
 });
 
 /** Its input is null until the user chooses a day. */

@@ -1,5 +1,5 @@
 import type { ContactDetails } from "./contactDetails";
-import type { Birthday } from "../people/birthday";
+import { areBirthdaysCompatible } from "../people/birthday";
 import type { PersonSummary } from "../people/personSummary";
 import { normalizeText } from "../text/normalizeText";
 
@@ -35,12 +35,6 @@ function indexByUniqueKey<Item extends Identity>(
     if (key) itemsByKey.set(key, itemsByKey.has(key) ? null : item);
   }
   return itemsByKey;
-}
-
-function areBirthdaysCompatible(left: Birthday | null, right: Birthday | null): boolean {
-  if (!left || !right) return true;
-  const areYearsCompatible = left.year === undefined || right.year === undefined || left.year === right.year;
-  return left.day === right.day && left.month === right.month && areYearsCompatible;
 }
 
 /**

@@ -1,7 +1,7 @@
 import { memoize, upperFirst } from "es-toolkit";
 
 import { type CalendarDate, countDaysBetween, getDateParts } from "./calendarDate";
-import type { Birthday } from "../people/birthday";
+import { type Birthday, LEAP_YEAR } from "../people/birthday";
 
 /** Formats in the device's locale. The examples are for `en-GB`. */
 export interface DateFormatter {
@@ -34,7 +34,6 @@ const DATE_STYLES = {
 
 type DateStyle = keyof typeof DATE_STYLES;
 
-const LEAP_YEAR = 2000;
 const ADJACENT_DAY_NAMES: Record<number, string> = { [-1]: "yesterday", 0: "today", 1: "tomorrow" };
 
 /** Returns "today", "tomorrow", "in 11 days", "yesterday" or "3 days ago". */

@@ -6,7 +6,7 @@ export const MAX_RECORDING_DURATION_SEC = 180;
 
 /**
  * A spoken note passes through `recording`, `recorded`, `transcribing`, `extracting` and `review`.
- * `typing` also leads to `extracting`. A draft is `saved` only until its unwanted audio has been deleted.
+ * `typing` also leads to `extracting`. With `keepAudio` off, a draft is `saved` until its audio is deleted.
  */
 export type NoteDraftStatus =
   "recording" | "recorded" | "transcribing" | "failed" | "typing" | "extracting" | "review" | "saved";

@@ -3,7 +3,8 @@ import { z } from "zod";
 
 import { type CalendarDate, createCalendarDate, getDateParts } from "../dates/calendarDate";
 
-const LEAP_YEAR = 2000;
+/** Stands in for an unknown birth year, so that 29 February is a valid date. */
+export const LEAP_YEAR = 2000;
 export const MIN_BIRTH_YEAR = 1900;
 
 /** Without `year`, February has 29 days. */
@@ -41,4 +42,16 @@ export function computeAge(birthday: Birthday, date: CalendarDate): number | nul
   if (birthday.year === undefined) return null;
   const { year } = getDateParts(date);
   return year - birthday.year - (date < getBirthdayOccurrence(birthday, year) ? 1 : 0);
+}
+
+/** False when either birthday is null. */
+export function isSameDayAndMonth(left: Birthday | null, right: Birthday | null): boolean {
+  return left !== null && left.day === right?.day && left.month === right.month;
+}
+
+/** True when neither contradicts the other. A missing birthday or year contradicts nothing. */
+export function areBirthdaysCompatible(left: Birthday | null, right: Birthday | null): boolean {
+  if (!left || !right) return true;
+  const areYearsCompatible = left.year === undefined || right.year === undefined || left.year === right.year;
+  return isSameDayAndMonth(left, right) && areYearsCompatible;
 }

@@ -1,6 +1,6 @@
 import { compact, isEqual, union } from "es-toolkit";
 
-import type { Birthday } from "./birthday";
+import { type Birthday, isSameDayAndMonth } from "./birthday";
 import { omitKnownDetails } from "./omitKnownDetails";
 import { getKeepInTouchInterval, getPhotoId } from "./personDetail";
 import type { PersonRecords } from "./personRecords";
@@ -40,10 +40,6 @@ export function getMergeValues(records: PersonRecords): MergeValues {
     photoId: getPhotoId(records),
     keepInTouchInterval: getKeepInTouchInterval(records),
   };
-}
-
-function isSameDayAndMonth(birthday: Birthday | null, other: Birthday | null): boolean {
-  return birthday !== null && birthday.day === other?.day && birthday.month === other.month;
 }
 
 /** 12 Aug and 12 Aug 1993 agree, so the birthday without a year takes the other one's. */

@@ -1,6 +1,6 @@
 import { isProfileDetail, isSameDetail, type ProfileDetail, type ReviewDetail } from "./reviewDetail";
 import type { ReviewEdits } from "./reviewEdits";
-import type { Birthday } from "../people/birthday";
+import { areBirthdaysCompatible, type Birthday } from "../people/birthday";
 import type { Person } from "../records/records";
 
 type Profile = Pick<Person, ProfileDetail["kind"]>;
@@ -16,12 +16,6 @@ function getStoredDetail(profile: Profile, kind: ProfileDetail["kind"]): Profile
   if (kind === "birthday") return profile.birthday && { kind, birthday: profile.birthday };
   const text = profile[kind];
   return text === null ? null : { kind, text };
-}
-
-/** True when the two differ at most in that one has no year. */
-function areBirthdaysCompatible(left: Birthday, right: Birthday): boolean {
-  const areYearsCompatible = left.year === undefined || right.year === undefined || left.year === right.year;
-  return left.day === right.day && left.month === right.month && areYearsCompatible;
 }
 
 function areDetailsCompatible(stored: ProfileDetail, proposed: ProfileDetail): boolean {

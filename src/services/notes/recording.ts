@@ -1,6 +1,6 @@
 import { clamp } from "es-toolkit";
 
-import { UserFacingError } from "@/domain/errors";
+import { STORAGE_FULL_MESSAGE, UserFacingError } from "@/domain/errors";
 import { MAX_RECORDING_DURATION_SEC } from "@/domain/notes/noteDraft";
 import { resampleLevels } from "@/domain/notes/waveform";
 import { getAudioFileName } from "@/domain/records/mediaFiles";
@@ -24,9 +24,7 @@ export async function startRecording(
   preselectedPersonId: string | null,
 ): Promise<string> {
   if ((await context.fileStore.getAvailableBytes()) < MIN_AVAILABLE_BYTES) {
-    throw new UserFacingError(
-      "Your phone’s storage is full. Your notes are safe. Free up some space, then try again.",
-    );
+    throw new UserFacingError(STORAGE_FULL_MESSAGE);
   }
   context.audioPlayer.stop();
   const draftId = await createDraft(context, { status: "recording", preselectedPersonId });

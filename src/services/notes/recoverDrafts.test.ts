@@ -55,7 +55,7 @@ test("typed text over the length limit is kept whole", async () => {
   expect(await listDrafts(services)).toMatchObject([{ transcript: text }]);
 });
 
-test("unwanted audio that Save could not delete is removed", async () => {
+test("with keepAudio off, audio that Save could not delete is removed", async () => {
   await updateSettings(services, { keepAudio: false });
   const draftId = await createReviewDraft(services, { candidateName: "Lena" });
   jest.spyOn(services.fileStore, "remove").mockRejectedValueOnce(new Error("Simulated I/O failure"));

@@ -46,7 +46,7 @@ async function convertDraftToNote(transaction: RecordTransaction, review: Review
   const note = await transaction.insert("note", fields, draft.id);
   await insertNoteDetails(transaction, note, review.details);
 
-  // A file cannot be deleted in the transaction, so the draft remains as the owner of unwanted audio.
+  // A file cannot be deleted in the transaction, so the draft remains as the owner of audio that is not kept.
   if (keepAudio) await db.delete(noteDrafts).where(eq(noteDrafts.id, draft.id));
   else await db.update(noteDrafts).set({ status: "saved" }).where(eq(noteDrafts.id, draft.id));
   return note;

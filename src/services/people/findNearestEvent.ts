@@ -1,10 +1,11 @@
-import { and, between, eq, inArray } from "drizzle-orm";
+import { and, between, inArray } from "drizzle-orm";
 
 import { addCalendarDays, type CalendarDate } from "@/domain/dates/calendarDate";
 import type { ScheduledReminder } from "@/domain/reminders/scheduledReminder";
 
-import { facts, reminders } from "../database/schema/recordTables";
+import { reminders } from "../database/schema/recordTables";
 import { reminderSchedule } from "../database/schema/reminderTables";
+import { findInterestsByPersonId } from "../facts/findInterestsByPersonId";
 import { findScheduledReminders } from "../reminders/findScheduledReminders";
 import type { ServiceContext } from "../serviceContext";
 
@@ -31,11 +32,7 @@ export function findNearestEvent(
     });
     if (!reminder) return null;
 
-    const interests = await db
-      .select({ text: facts.text })
-      .from(facts)
-      .where(and(eq(facts.personId, reminder.person.id), eq(facts.kind, "interest")))
-      .orderBy(facts.createdAt);
-    return { reminder, interests: interests.map(({ text }) => text) };
+    const interestsByPersonId = await findInterestsByPersonId(db, [reminder.person.id]);
+    return { reminder, interests: interestsByPersonId[reminder.person.id] ?? [] };
   });
 }

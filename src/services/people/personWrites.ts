@@ -1,4 +1,3 @@
-import { and, eq } from "drizzle-orm";
 import { isEqual, isUndefined, omitBy, uniq } from "es-toolkit";
 
 import { UserFacingError } from "@/domain/errors";
@@ -9,9 +8,9 @@ import type { Person, RecordFields } from "@/domain/records/records";
 import { createBirthdayReminderFields } from "@/domain/reminders/createReminderFields";
 import { parseInput } from "@/domain/validation";
 
-import { reminders } from "../database/schema/recordTables";
 import { getRecord } from "../records/readRecords";
 import type { RecordTransaction } from "../records/recordTransaction";
+import { findRemindersOfKind } from "../reminders/findRemindersOfKind";
 
 export type PersonFields = RecordFields<"person">;
 export type NewPersonFields = Pick<PersonFields, "name"> & Partial<PersonFields>;
@@ -40,11 +39,8 @@ function assertValidBirthday({ today }: RecordTransaction, birthday: Birthday | 
 
 /** Leaves `person` with one new birthday reminder, or with none when they have no birthday. */
 export async function resetBirthdayReminder(transaction: RecordTransaction, person: Person): Promise<void> {
-  const rows = await transaction.db
-    .select({ id: reminders.id })
-    .from(reminders)
-    .where(and(eq(reminders.personId, person.id), eq(reminders.kind, "birthday")));
-  await transaction.remove(rows.map(({ id }) => id));
+  const reminders = await findRemindersOfKind(transaction.db, person.id, "birthday");
+  await transaction.remove(reminders.map(({ id }) => id));
   if (person.birthday) {
     await transaction.insert(
       "reminder",

@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 import { and, between, eq, exists, gt, lt, lte, or } from "drizzle-orm";
 
 import { toCalendarDate } from "@/domain/dates/calendarDate";
@@ -7,11 +8,10 @@ import type { QueryRunner } from "../database/database";
 import { notificationLog, reminderSchedule } from "../database/schema/reminderTables";
 import type { ScheduledNotification } from "../interfaces/scheduler";
 
-const HOUR_MS = 60 * 60 * 1000;
 /** Android delivers an inexact alarm up to an hour after its time. */
-const MAX_DELIVERY_DELAY_MS = HOUR_MS;
+const MAX_DELIVERY_DELAY_MS = millisecondsInHour;
 /** Well over the longest lead time, after which a row's occurrence has passed. */
-const RETENTION_MS = 30 * 24 * HOUR_MS;
+const RETENTION_MS = 30 * millisecondsInDay;
 
 /** The id includes `fireAt`, so scheduling the next occurrence cannot replace one that awaits delivery. */
 export function getNotificationId({ reminderId, fireAt }: { reminderId: string; fireAt: number }): string {

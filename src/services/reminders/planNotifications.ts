@@ -1,5 +1,4 @@
-import { and, eq, gt } from "drizzle-orm";
-import { groupBy, mapValues } from "es-toolkit";
+import { gt } from "drizzle-orm";
 
 import { toCalendarDate } from "@/domain/dates/calendarDate";
 import {
@@ -11,28 +10,14 @@ import type { ScheduledReminder } from "@/domain/reminders/scheduledReminder";
 
 import { findScheduledReminders } from "./findScheduledReminders";
 import { getNotificationId } from "./notificationLog";
-import { isOneOf } from "../database/bulkQueries";
 import type { QueryRunner } from "../database/database";
-import { facts } from "../database/schema/recordTables";
 import { reminderSchedule } from "../database/schema/reminderTables";
+import { findInterestsByPersonId } from "../facts/findInterestsByPersonId";
 import type { ScheduledNotification } from "../interfaces/scheduler";
 import { readSettings } from "../settings/settings";
 
 /** iOS keeps at most 64 pending notifications per app. */
 const MAX_NOTIFICATION_COUNT = 60;
-
-async function findInterestsByPersonId(
-  db: QueryRunner,
-  personIds: readonly string[],
-): Promise<Record<string, string[]>> {
-  const rows = await db
-    .select({ personId: facts.personId, text: facts.text })
-    .from(facts)
-    .where(and(isOneOf(facts.personId, personIds), eq(facts.kind, "interest")))
-    .orderBy(facts.createdAt, facts.id);
-  const rowsByPersonId = groupBy(rows, ({ personId }) => personId);
-  return mapValues(rowsByPersonId, (personRows) => personRows.map(({ text }) => text));
-}
 
 function createNotification(
   reminder: ScheduledReminder,
