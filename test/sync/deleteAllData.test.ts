@@ -235,6 +235,18 @@ describe("offline", () => {
     expect(await listPersonNames(device)).toEqual(["Ines", "Noor"]);
   });
 
+  test("a later record is spared although its modification time was rounded down", async () => {
+    const { device, otherDevice, piet } = await deleteAllOffline();
+    const noor = await createTestPerson(otherDevice, { name: "Noor" });
+    await otherDevice.sync.syncNow();
+    device.cloudStore.files.get(`${noor.id}.json`)!.modifiedAt = piet.createdAt - 1_000;
+
+    device.network.setOnline(true);
+    await device.sync.syncNow();
+
+    expect(await listPersonNames(device)).toEqual(["Noor"]);
+  });
+
   test("an older record is deleted although it was edited after the request", async () => {
     const { device, otherDevice, piet } = await deleteAllOffline();
     await editPerson(otherDevice, piet.id, { nickname: "Pietje" });

@@ -1,4 +1,4 @@
-import { millisecondsInMinute, millisecondsInWeek } from "date-fns/constants";
+import { millisecondsInHour, millisecondsInMinute, millisecondsInWeek } from "date-fns/constants";
 
 import { type CloudFile, createCloudListing, getCloudFileId } from "@/domain/sync/cloudFiles";
 
@@ -23,15 +23,19 @@ import type { ServiceContext } from "../serviceContext";
 const FULL_COMPARISON_INTERVAL_MS = millisecondsInWeek;
 /** Within this time of "Delete all data", no timestamp from another device's clock can spare a file. */
 const IMMEDIATE_DELETE_ALL_WINDOW_MS = millisecondsInMinute;
+/** A drive may round a modification time down by this much. */
+const MODIFICATION_TIME_TOLERANCE_MS = millisecondsInHour;
+
+function isModifiedBefore({ modifiedAt }: CloudFile, timestamp: number): boolean {
+  return modifiedAt > 0 && modifiedAt + MODIFICATION_TIME_TOLERANCE_MS <= timestamp;
+}
 
 /** Extends a pending "Delete all data" to the listed files that this device never downloaded. */
 async function deleteUnknownIds(pass: SyncPass, files: readonly CloudFile[]): Promise<void> {
   const { context, deleteAllRequestedAt: requestedAt } = pass;
   if (requestedAt === null) return;
   const isImmediate = Math.abs(context.clock.now().getTime() - requestedAt) < IMMEDIATE_DELETE_ALL_WINDOW_MS;
-  const ids = files
-    .filter(({ modifiedAt }) => isImmediate || (modifiedAt > 0 && modifiedAt <= requestedAt))
-    .map(getCloudFileId);
+  const ids = files.filter((file) => isImmediate || isModifiedBefore(file, requestedAt)).map(getCloudFileId);
   await writeRecords(
     context,
     async (transaction) => transaction.remove(await findUnknownIds(transaction.db, ids)),
