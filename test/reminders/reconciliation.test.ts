@@ -1,7 +1,8 @@
 import { range } from "es-toolkit";
 
 import { addCalendarDays } from "@/domain/dates/calendarDate";
-import { OPEN_APP_REQUEST } from "@/domain/reminders/notificationText";
+import { OPEN_APP_REQUEST, PRIVATE_NOTIFICATION_TEXT } from "@/domain/reminders/notificationText";
+import { setAppLockEnabled } from "@/services/appLock/setAppLockEnabled";
 import { notificationLog } from "@/services/database/schema/reminderTables";
 import { deletePerson } from "@/services/people/deletePerson";
 import { updatePerson } from "@/services/people/savePerson";
@@ -109,6 +110,23 @@ describe("runs", () => {
     await openAppAt(services, "2027-01-10T12:00");
 
     expect(services.scheduler.calls).toEqual([]);
+  });
+
+  test("opening the app after five months moves a missed birthday to next year", async () => {
+    const { services } = await createServicesWithPerson({ birthday });
+
+    await openAppAt(services, "2027-06-09T12:00");
+
+    expect(await getScheduledTimes(services)).toEqual(["2028-03-03 09:00"]);
+  });
+
+  test("opening the app after five months lists the missed tasks without firing them", async () => {
+    const { services } = await createServicesWithDailyReminders(70);
+
+    await openAppAt(services, "2027-06-09T12:00");
+
+    expect(await getListedReminders(services)).toHaveLength(70);
+    expect(await getScheduledTimes(services)).toEqual([]);
   });
 
   test("a cold start schedules an id again although the system still lists it", async () => {
@@ -254,6 +272,16 @@ describe("around the fire time", () => {
     await openAppAt(services, "2027-03-03T09:05");
 
     expect(await getScheduledTimes(services)).toEqual(["2027-03-03 09:00", "2028-03-03 09:00"]);
+  });
+
+  test("a notification that the system is delivering late shows no name after the lock is turned on", async () => {
+    const { services } = await createServicesWithPerson({ birthday });
+    services.scheduler.deliveryDelayMs = 15 * 60 * 1000;
+    await openAppAt(services, "2027-03-03T09:05");
+
+    await setAppLockEnabled(services, true);
+
+    expect(await getScheduledNotifications(services)).toMatchObject([PRIVATE_NOTIFICATION_TEXT]);
   });
 
   test("a notification that the system is delivering late is cancelled by Done", async () => {

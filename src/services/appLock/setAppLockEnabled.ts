@@ -1,8 +1,16 @@
 import { UserFacingError } from "@/domain/errors";
 
 import { authenticateOwner } from "./authenticateOwner";
+import { removeAllNotifications } from "../reminders/removeAllNotifications";
 import { logFailure, type ServiceContext } from "../serviceContext";
 import { updateSettings } from "../settings/settings";
+
+/** Reconciliation cannot replace the text of a notification that is delivered or already due. */
+async function resetNotifications(context: ServiceContext): Promise<void> {
+  await logFailure(context, "removeAllNotifications", removeAllNotifications(context.scheduler));
+  // Starts the reconciliation that schedules the future ones again.
+  context.changes.emit("settings");
+}
 
 /** Changes nothing when authentication fails or is cancelled. */
 export async function setAppLockEnabled(context: ServiceContext, isEnabled: boolean): Promise<void> {
@@ -12,6 +20,5 @@ export async function setAppLockEnabled(context: ServiceContext, isEnabled: bool
   if (!(await authenticateOwner(context, isEnabled ? "Turn on the lock" : "Turn off the lock"))) return;
 
   await updateSettings(context, { appLockEnabled: isEnabled });
-  // Notifications delivered earlier still show names.
-  if (isEnabled) await logFailure(context, "dismissDelivered", context.scheduler.dismissDelivered());
+  if (isEnabled) await resetNotifications(context);
 }

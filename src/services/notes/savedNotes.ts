@@ -5,7 +5,7 @@ import { parseInput } from "@/domain/validation";
 import { readDetailRecords } from "../people/personDetail";
 import { getRecord } from "../records/readRecords";
 import { writeRecords } from "../records/writeRecords";
-import type { ServiceContext } from "../serviceContext";
+import { logFailure, type ServiceContext } from "../serviceContext";
 
 export interface EditTranscriptInput {
   noteId: string;
@@ -22,14 +22,16 @@ export function getNoteDetails({ database }: ServiceContext, noteId: string): Pr
   return database.read((db) => readDetailRecords(db, "noteId", noteId));
 }
 
-export function editTranscript(
+export async function editTranscript(
   context: ServiceContext,
   { noteId, transcript }: EditTranscriptInput,
 ): Promise<void> {
-  return writeRecords(context, async (transaction) => {
+  await writeRecords(context, async (transaction) => {
     const schema = getSavedTranscriptSchema(await getRecord(transaction.db, "note", noteId));
     await transaction.update("note", noteId, { transcript: parseInput(schema, transcript) });
   });
+  // The journal holds the previous transcript, including any words that the user removed.
+  await logFailure(context, "truncateJournal", context.database.truncateJournal());
 }
 
 export function deleteNote(

@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, readFileSync } from "node:fs";
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
@@ -11,6 +11,7 @@ import { createTestAdapters } from "../../../test/support/createTestAdapters";
 import { createTestNote, createTestPerson } from "../../../test/support/testRecords";
 import { deletedIds, verifiedFiles } from "../database/schema/syncTables";
 import { listGroups } from "../groups/groupReads";
+import { editTranscript } from "../notes/savedNotes";
 import { createServiceContext } from "../serviceContext";
 
 const createContext = (options?) => createServiceContext(createTestAdapters(options));
@@ -122,14 +123,33 @@ test("deleting a note removes its audio", async () => {
   expect(await context.fileStore.getSizeBytes(getAudioFileName(note.id))).toBeNull();
 });
 
-test("deleted text is in neither the database file nor its journal", async () => {
+describe("the database file and its journal", () => {
   const directory = mkdtempSync(join(tmpdir(), "afterword-"));
-  const context = await createContext({ databasePath: join(directory, "test.db") });
-  const person = await createTestPerson(context, { name: "Piet" });
-  const note = await createTestNote(context, { personId: person.id, transcript: "keeps axolotls" });
+  afterAll(() => rmSync(directory, { recursive: true }));
 
-  await removeRecord(context, note.id);
+  async function createStoredNote(transcript: string) {
+    const context = await createContext({ databasePath: join(directory, `${transcript}.db`) });
+    const person = await createTestPerson(context, { name: "Piet" });
+    return { context, note: await createTestNote(context, { personId: person.id, transcript }) };
+  }
 
-  const fileContents = readdirSync(directory).map((name) => readFileSync(join(directory, name), "latin1"));
-  expect(fileContents.join("").includes("axolotls")).toBe(false);
+  function isTextOnDisk(text: string) {
+    return readdirSync(directory).some((name) => readFileSync(join(directory, name)).includes(text));
+  }
+
+  test("hold no text of a deleted record", async () => {
+    const { context, note } = await createStoredNote("axolotls");
+
+    await removeRecord(context, note.id);
+
+    expect(isTextOnDisk("axolotls")).toBe(false);
+  });
+
+  test("hold no text that was edited out of a transcript", async () => {
+    const { context, note } = await createStoredNote("geckos");
+
+    await editTranscript(context, { noteId: note.id, transcript: "pets" });
+
+    expect(isTextOnDisk("geckos")).toBe(false);
+  });
 });
