@@ -1,6 +1,9 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { ScrollView } from "react-native";
 
+import { ScreenList } from "@/components/ui/ScreenList";
+import { FIRST_PAGE_SIZE } from "@/hooks/useGrowingLimit";
 import type { NotificationResponse } from "@/services/interfaces/scheduler";
 import { deletePerson } from "@/services/people/deletePerson";
 import { setKeepInTouchInterval } from "@/services/reminders/keepInTouch";
@@ -8,6 +11,7 @@ import { updateSettings } from "@/services/settings/settings";
 
 import {
   addDatedReminder,
+  addRemindersOnDates,
   createServicesWithPerson,
   getListedReminders,
   getNextNotification,
@@ -131,6 +135,43 @@ describe("Reminders", () => {
   });
 });
 
+describe("more reminders than one page", () => {
+  const SUNDAY_REMINDER_COUNT = 2 * FIRST_PAGE_SIZE + 5;
+
+  async function renderLongList() {
+    const { services, personId } = await createServicesWithPerson();
+    const sundayDates = Array.from({ length: SUNDAY_REMINDER_COUNT }, () => "2027-01-10");
+    await addRemindersOnDates(services, personId, [...sundayDates, "2027-01-12"]);
+    await renderApp(services, { initialUrl: "/reminders" });
+    await screen.findAllByText(/^Task/);
+  }
+
+  // The test renderer has no viewport, so these tests read the list's props instead of its visible rows.
+  function getListProps() {
+    return screen.UNSAFE_getByType(ScreenList).props;
+  }
+
+  test("the end of the list loads the next page", async () => {
+    await renderLongList();
+
+    await act(async () => getListProps().onEndReached());
+
+    await waitFor(() => expect(getListProps().data).toHaveLength(2 * FIRST_PAGE_SIZE));
+  });
+
+  test("the week strip scrolls to a day that is beyond the loaded pages", async () => {
+    await renderLongList();
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
+    scrollTo.mockClear();
+
+    await user.press(screen.getByLabelText(/12 January, 1 reminder/));
+    await advanceTimers(1000);
+
+    expect(getListProps().data).toHaveLength(SUNDAY_REMINDER_COUNT + 1);
+    expect(scrollTo).toHaveBeenLastCalledWith(expect.objectContaining({ y: SUNDAY_REMINDER_COUNT * 64 }));
+  });
+});
+
 describe("a notification", () => {
   async function sendResponse(services: TestServices, action: NotificationResponse["action"]) {
     const { payload } = await getNextNotification(services);
@@ -151,6 +192,26 @@ describe("a notification", () => {
     await sendResponse(services, "open");
 
     expect(await screen.findByRole("heading", { name: "Lena" })).toBeOnTheScreen();
+  });
+
+  test("closes the sheet that would cover the person", async () => {
+    const services = await renderReminders();
+    await pressButton(/^Options/);
+
+    await sendResponse(services, "open");
+
+    expect(await screen.findByRole("heading", { name: "Lena" })).toBeOnTheScreen();
+  });
+
+  test("keeps a sheet that holds typed text", async () => {
+    const services = await renderReminders();
+    await pressButton("Add reminder");
+    await user.paste(await screen.findByLabelText("Title"), "Send the podcast");
+
+    await sendResponse(services, "open");
+    await advanceTimers(1000);
+
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Send the podcast");
   });
 
   test("that launched the app leaves a way back to People", async () => {

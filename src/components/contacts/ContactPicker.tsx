@@ -10,10 +10,12 @@ import { ContactGroupSheet } from "./ContactGroupSheet";
 import { ContactRow } from "./ContactRow";
 import { ContactsHeader } from "./ContactsHeader";
 import { Button } from "../ui/Button";
-import { ListCardSegment } from "../ui/Card";
+import { getSegmentPosition, ListCardSegment } from "../ui/Card";
 import { EmptyState } from "../ui/EmptyState";
-import { Screen, ScreenFooter } from "../ui/Screen";
+import { Screen } from "../ui/Screen";
 import { ScreenList } from "../ui/ScreenList";
+import { StickyFooter } from "../ui/StickyFooter";
+import { UnsavedChangesGuard } from "../ui/UnsavedChangesGuard";
 
 interface ContactPickerProps {
   addressBook: AddressBook;
@@ -45,7 +47,7 @@ export function ContactPicker({
         keyExtractor={({ contact }) => contact.id}
         scrollResetKey={JSON.stringify(filter)}
         renderItem={({ item, index }) => (
-          <ListCardSegment isFirst={index === 0} isLast={index === visibleMatches.length - 1}>
+          <ListCardSegment {...getSegmentPosition(index, visibleMatches.length)}>
             <ContactRow match={item} isSelected={selectedIds.has(item.contact.id)} onToggle={toggleContact} />
           </ListCardSegment>
         )}
@@ -67,13 +69,13 @@ export function ContactPicker({
         }
       />
       {hasContacts && (
-        <ScreenFooter>
+        <StickyFooter>
           <Button
             label={importLabel}
             disabled={selectedIds.size === 0}
             onPress={() => setIsChoosingGroup(true)}
           />
-        </ScreenFooter>
+        </StickyFooter>
       )}
       {isChoosingGroup && (
         <ContactGroupSheet
@@ -82,6 +84,7 @@ export function ContactPicker({
           onClose={() => setIsChoosingGroup(false)}
         />
       )}
+      <UnsavedChangesGuard hasUnsavedChanges={selectedIds.size > 0} />
     </Screen>
   );
 }

@@ -14,10 +14,11 @@ import { Button } from "../ui/Button";
 import { getSegmentPosition, ListCardSegment } from "../ui/Card";
 import { CheckMark } from "../ui/Checkbox";
 import { EmptyState } from "../ui/EmptyState";
-import { Screen, ScreenFooter } from "../ui/Screen";
+import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { ScreenList } from "../ui/ScreenList";
 import { SearchField } from "../ui/SearchField";
+import { StickyFooter } from "../ui/StickyFooter";
 import { UnsavedChangesGuard } from "../ui/UnsavedChangesGuard";
 
 export function MemberEditor({ group }: { group: GroupSummary }): ReactElement {
@@ -54,7 +55,7 @@ export function MemberEditor({ group }: { group: GroupSummary }): ReactElement {
               role="checkbox"
               aria-checked={isSelected(person)}
               onPress={() => togglePerson(person)}
-              trailing={<CheckMark isChecked={isSelected(person)} />}
+              trailing={<CheckMark key={person.id} isChecked={isSelected(person)} />}
             />
           </ListCardSegment>
         )}
@@ -69,13 +70,13 @@ export function MemberEditor({ group }: { group: GroupSummary }): ReactElement {
           )
         }
       />
-      <ScreenFooter>
+      <StickyFooter>
         <Button
           label={hasChanges && !isSuccess ? `Save · ${selectedCount} selected` : "Save"}
           disabled={isPending || isSuccess}
           onPress={() => updateMemberships({ group, isMemberByPersonId })}
         />
-      </ScreenFooter>
+      </StickyFooter>
       <UnsavedChangesGuard hasUnsavedChanges={hasChanges && !isSuccess} />
     </Screen>
   );

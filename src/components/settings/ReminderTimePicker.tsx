@@ -42,7 +42,7 @@ export function ReminderTimePicker({ initialValue, onSave, onClose }: ReminderTi
     );
   }
   return (
-    <Sheet title={LABEL} onClose={onClose}>
+    <Sheet title={LABEL} hasScrollingControl onClose={onClose}>
       <Text color="textSecondary">Reminders arrive at this time.</Text>
       <SystemDateTimePicker
         mode="time"

@@ -1,5 +1,13 @@
 import { Portal } from "@gorhom/portal";
-import { createContext, type PropsWithChildren, type ReactElement, useEffect, useState } from "react";
+import { usePathname } from "expo-router";
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from "react";
 import { Keyboard } from "react-native";
 
 import { useAndroidBackHandler } from "@/hooks/useAndroidBackHandler";
@@ -19,14 +27,35 @@ export interface SheetProps {
   onClose(): void;
 }
 
+interface SheetOptions {
+  /** Set it for a multiline input or a picker wheel. Only the handle then drags the sheet. */
+  hasScrollingControl?: boolean;
+}
+
 const SetHasUnsavedChangesContext = createContext<((hasUnsavedChanges: boolean) => void) | null>(null);
+
+/** Sheets are drawn above the navigator, so one would cover the screen that a notification opens. */
+function useCloseOnNavigation(canClose: boolean, onClose: () => void): void {
+  const pathname = usePathname();
+  const [initialPathname] = useState(pathname);
+  const closeSheet = useEffectEvent(onClose);
+  const shouldClose = canClose && pathname !== initialPathname;
+  useEffect(() => {
+    if (shouldClose) closeSheet();
+  }, [shouldClose]);
+}
 
 /**
  * A bottom sheet that is open for as long as it is mounted.
  * `children` render through a portal, one commit late. Keep the state of a text input in a child component:
  * a value that arrives late moves the caret.
  */
-export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps>): ReactElement {
+export function Sheet({
+  title,
+  hasScrollingControl = false,
+  onClose,
+  children,
+}: PropsWithChildren<SheetProps & SheetOptions>): ReactElement {
   const theme = getSheetTheme(useTheme());
   const showToast = useShowToast();
   const { isTopmost } = useSheetRegistration();
@@ -35,6 +64,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
   const requestClose = hasUnsavedChanges ? (): void => setIsConfirmingClose(true) : onClose;
 
   useAndroidBackHandler(requestClose);
+  useCloseOnNavigation(isTopmost && !hasUnsavedChanges, onClose);
   useAnnouncement(title);
   useEffect(() => {
     // Either would cover the sheet's buttons.
@@ -50,6 +80,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
             title={title}
             isTopmost={isTopmost}
             canSwipeToClose={!hasUnsavedChanges}
+            hasScrollingControl={hasScrollingControl}
             onRequestClose={requestClose}
           >
             <SetHasUnsavedChangesContext value={setHasUnsavedChanges}>{children}</SetHasUnsavedChangesContext>

@@ -15,6 +15,7 @@ interface SheetFrameProps {
   title: string;
   isTopmost: boolean;
   canSwipeToClose: boolean;
+  hasScrollingControl: boolean;
   onRequestClose(): void;
 }
 
@@ -31,13 +32,16 @@ export function SheetFrame({
   title,
   isTopmost,
   canSwipeToClose,
+  hasScrollingControl,
   onRequestClose,
   children,
 }: PropsWithChildren<SheetFrameProps>): ReactElement {
   const { colors } = useTheme();
   const { top, bottom } = useScreenInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-  const paddingBottom = keyboardHeight > 0 ? spacing.cardPadding : bottom + spacing.smallGap;
+  // Padding instead of `bottomInset`: when its container shrinks, the library ignores a move to position 0,
+  // which leaves a tall sheet behind the keyboard.
+  const paddingBottom = keyboardHeight > 0 ? keyboardHeight + spacing.cardPadding : bottom + spacing.smallGap;
 
   return (
     <Animated.View
@@ -63,7 +67,7 @@ export function SheetFrame({
         handleComponent={DragHandle}
         backgroundComponent={null}
         topInset={top}
-        bottomInset={keyboardHeight}
+        enableContentPanningGesture={!hasScrollingControl}
         enablePanDownToClose={canSwipeToClose}
         onClose={onRequestClose}
         style={[styles.sheet, { backgroundColor: colors.sheetBackground }]}

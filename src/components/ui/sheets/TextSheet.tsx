@@ -58,7 +58,7 @@ function TextForm({ initialText = "", schema, multiline, ...props }: TextSheetPr
 /** Edits one validated piece of text. */
 export function TextSheet(props: TextSheetProps): ReactElement {
   return (
-    <Sheet title={props.title} onClose={props.onClose}>
+    <Sheet title={props.title} hasScrollingControl={props.multiline} onClose={props.onClose}>
       <TextForm {...props} />
     </Sheet>
   );
