@@ -3,6 +3,7 @@ import { BackHandler, Platform } from "react-native";
 
 import { listDrafts } from "@/services/notes/drafts";
 import { getPersonSummary, listPeopleByName } from "@/services/people/personSummaries";
+import { updateSettings } from "@/services/settings/settings";
 
 import { createTestServices, type TestServices } from "../support/createTestServices";
 import { openRecorder, recordNote } from "../support/recordNote";
@@ -95,12 +96,11 @@ describe("acceptance", () => {
   });
 });
 
-test("each change of state from the mic to the saved note is announced", async () => {
+test("each change of state from Stop to the saved note is announced", async () => {
   await openReview("Met Lena, she loves ceramics");
   await saveReview();
 
   expect(getAnnouncements()).toEqual([
-    "Listening",
     "Understanding your note…",
     "Review, 1 detail: Lena, new person",
     "Note saved",
@@ -108,6 +108,34 @@ test("each change of state from the mic to the saved note is announced", async (
 });
 
 describe("Record", () => {
+  test("nothing is announced into the recording", async () => {
+    await renderApp(services);
+
+    await openRecorder();
+
+    expect(getAnnouncements()).toEqual([]);
+  });
+
+  test("recording waits behind a lock that the permission dialog caused", async () => {
+    await updateSettings(services, { appLockEnabled: true });
+    services.recorder.permission.setStatus("requestable");
+    jest.spyOn(services.recorder.permission, "request").mockImplementation(async () => {
+      services.authenticator.isAuthenticationSuccessful = false;
+      services.appLifecycle.setState("background");
+      services.appLifecycle.setState("active");
+      return "granted";
+    });
+    await renderApp(services);
+
+    await pressButton("Record a note");
+    await advanceTimers(1000);
+    expect(services.recorder.getStatus().isRecording).toBe(false);
+
+    services.authenticator.isAuthenticationSuccessful = true;
+    await pressButton(/^Unlock/);
+    expect(await findHeading("Listening")).toBeOnTheScreen();
+  });
+
   test("a metering sample re-renders only the waveform", async () => {
     await renderApp(services);
     await openRecorder();

@@ -57,6 +57,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
       </View>
       <Touchable
         label="Record a note"
+        accessibilityHint="Starts recording straight away"
         onPress={() => router.navigate("/record")}
         style={[styles.recordButton, { boxShadow: `0 8px 16px -4px ${colors.strongShadow}` }]}
       >

@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 
 import { getGivenName } from "@/domain/people/names";
 import type { Recording } from "@/hooks/recording/useRecording";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { usePersonSummary } from "@/state/personSummaries";
 import { radii, spacing } from "@/theme/layout";
 import { useTheme } from "@/theme/theme";
@@ -27,7 +26,7 @@ type ExitAction = "cancel" | "switchToTyping";
 function OnDeviceBadge(): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.badge, { backgroundColor: colors.controlFill }]}>
+    <View aria-hidden style={[styles.badge, { backgroundColor: colors.controlFill }]}>
       <Icon name="lock-closed-outline" size={15} color="textSecondary" />
       <Text variant="chip" style={styles.badgeText}>
         Understood on this phone
@@ -36,13 +35,15 @@ function OnDeviceBadge(): ReactElement {
   );
 }
 
+/**
+ * The microphone picks up a screen reader, so this screen announces nothing, and its first accessible element is
+ * the short status heading.
+ */
 export function ActiveRecordingScreen({ recording, personId }: ActiveRecordingScreenProps): ReactElement {
   const { session, state } = recording;
   const isRecording = state.status === "recording";
   const person = usePersonSummary(personId);
   const [pendingExit, setPendingExit] = useState<ExitAction | null>(null);
-  // One word, because the microphone also picks up the screen reader.
-  useAnnouncement(isRecording ? "Listening" : null);
 
   function requestExit(action: ExitAction): void {
     if (session.isSubstantial()) setPendingExit(action);

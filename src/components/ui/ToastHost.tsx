@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { FadeInDown, FadeOut } from "react-native-reanimated";
 
+import { useIsAppLocked } from "@/state/appLock";
 import { useCurrentToast, useShowToast } from "@/state/toasts";
 import { durationsMs, radii, sizes, spacing } from "@/theme/layout";
 import { useTheme } from "@/theme/theme";
@@ -15,22 +16,24 @@ import { Touchable } from "./Touchable";
 const SHORT_TIMEOUT_MS = 3000;
 const LONG_TIMEOUT_MS = 8000;
 
+/** A toast waits behind the app lock: it is neither spoken nor timed until the app is unlocked. */
 export function ToastHost(): ReactElement | null {
   const { colors } = useTheme();
   const { tabBarClearance } = useScreenInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const toast = useCurrentToast();
   const showToast = useShowToast();
+  const isAppLocked = useIsAppLocked();
 
   useEffect(() => {
-    if (!toast) return;
+    if (!toast || isAppLocked) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timeout = setTimeout(
       () => showToast(null),
       toast.isError || toast.action ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS,
     );
     return () => clearTimeout(timeout);
-  }, [toast, showToast]);
+  }, [toast, isAppLocked, showToast]);
 
   if (!toast) return null;
   const { message, isError, action } = toast;

@@ -2,12 +2,14 @@ import { router, useFocusEffect } from "expo-router";
 import { useCallback, useEffect, useEffectEvent, useState, useSyncExternalStore } from "react";
 
 import { navigateBack } from "@/hooks/navigation";
+import { waitUntilUnlocked } from "@/services/appLock/waitUntilUnlocked";
 import {
   createRecordingSession,
   type RecordingSession,
   type RecordingState,
 } from "@/services/notes/recordingSession";
 import { logFailure } from "@/services/serviceContext";
+import { useAppLock } from "@/state/appLock";
 import { useCreateTypedDraft } from "@/state/drafts";
 import { useServices } from "@/state/services";
 import { usePlayHaptic } from "@/state/system";
@@ -32,7 +34,11 @@ export function useRecording(preselectedPersonId: string | null): Recording {
   const showToast = useShowToast();
   const playHaptic = usePlayHaptic();
   const createTypedDraft = useCreateTypedDraft();
-  const [session] = useState(() => createRecordingSession(services, preselectedPersonId));
+  const appLock = useAppLock();
+  // Android's permission dialog sends the app to the background, which locks it.
+  const [session] = useState(() =>
+    createRecordingSession(services, preselectedPersonId, () => waitUntilUnlocked(appLock)),
+  );
   const state = useSyncExternalStore(session.subscribe, session.getState);
 
   useFocusEffect(
@@ -62,6 +68,7 @@ export function useRecording(preselectedPersonId: string | null): Recording {
   }
 
   function switchToTyping(): void {
+    if (!createTypedDraft.isIdle) return;
     void session.cancel();
     createTypedDraft.mutate(preselectedPersonId, {
       onSuccess: (draftId) => router.replace(`/drafts/${draftId}`),

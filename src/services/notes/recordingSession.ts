@@ -37,9 +37,11 @@ const POLL_INTERVAL_MS = 80;
 const SUBSTANTIAL_DURATION_SEC = 5;
 const INITIAL_METERING: Metering = { durationSec: 0, levels: [] };
 
+/** `beforeRecording` is awaited between the permission request and the start of the recorder. */
 export function createRecordingSession(
   context: ServiceContext,
   preselectedPersonId: string | null,
+  beforeRecording?: () => Promise<void>,
 ): RecordingSession {
   const emitter = createEmitter();
   const mutex = new Mutex();
@@ -81,6 +83,7 @@ export function createRecordingSession(
     return runCommand(async () => {
       if (state.status === "recording") return state;
       if ((await requestPermission(context, "microphone")) !== "granted") return { status: "denied" };
+      await beforeRecording?.();
       const draftId = await startRecording(context, preselectedPersonId);
       metering = INITIAL_METERING;
       stopMonitoring = startMonitoring();
