@@ -44,7 +44,7 @@ scene("person notes", async ({ app, openScene, capture }) => {
 
   await clickButton(app, /^Note options/);
   await capture("note-menu");
-  await clickButton(app, "Edit transcript");
+  await clickButton(app, "Edit the text");
   await capture("note-edit");
   await clickButton(app, "Close");
 

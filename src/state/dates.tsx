@@ -1,3 +1,4 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { isEqual } from "es-toolkit";
 import {
   createContext,
@@ -24,15 +25,18 @@ function readDateInputs(context: ServiceContext): LocaleInfo & { today: Calendar
   return { ...context.localization.getLocaleInfo(), today: getToday(context) };
 }
 
-/** Re-renders its consumers after midnight, and when the locale changed in the background. */
+/** Re-renders its consumers and refetches every query after midnight, and after a change of locale. */
 export function DatesProvider({ children }: PropsWithChildren): ReactElement {
   const services = useServices();
+  const queryClient = useQueryClient();
   const [inputs, setInputs] = useState(() => readDateInputs(services));
 
   useEffect(() => {
     function refreshInputs(): void {
       const nextInputs = readDateInputs(services);
-      if (!isEqual(nextInputs, inputs)) setInputs(nextInputs);
+      if (isEqual(nextInputs, inputs)) return;
+      setInputs(nextInputs);
+      void queryClient.invalidateQueries();
     }
     const interval = setInterval(refreshInputs, DATE_CHECK_INTERVAL_MS);
     const unsubscribe = services.appLifecycle.subscribe(refreshInputs);
@@ -40,7 +44,7 @@ export function DatesProvider({ children }: PropsWithChildren): ReactElement {
       clearInterval(interval);
       unsubscribe();
     };
-  }, [services, inputs]);
+  }, [services, queryClient, inputs]);
 
   const value = useMemo(
     () => ({

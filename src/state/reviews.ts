@@ -8,7 +8,7 @@ import type { ReviewAction } from "@/domain/review/reviewEdits";
 import { editReview, getReview, listSameDayGroups } from "@/services/notes/reviews";
 
 import { useServices } from "./services";
-import { type ServiceMutation, useServiceMutation } from "./useServiceMutation";
+import { type ServiceMutation, type ServiceMutationOptions, useServiceMutation } from "./useServiceMutation";
 
 /**
  * Returns null when the draft does not exist. After Save or Discard it keeps returning the last review,
@@ -22,8 +22,11 @@ export function useReview(draftId: string): Review | null | undefined {
   return lastReview?.draft.id === draftId ? lastReview : data;
 }
 
-export function useEditReview(draftId: string): ServiceMutation<ReviewAction> {
-  return useServiceMutation((services, action) => editReview(services, draftId, action));
+export function useEditReview(
+  draftId: string,
+  options?: ServiceMutationOptions,
+): ServiceMutation<ReviewAction> {
+  return useServiceMutation((services, action) => editReview(services, draftId, action), options);
 }
 
 export function useSameDayGroups(date: CalendarDate): VisibleGroup[] | undefined {

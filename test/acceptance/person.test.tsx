@@ -227,7 +227,7 @@ describe("corrections", () => {
     await openPerson(await createLena({ facts: ["Knight nurse"] }));
 
     await pressButton("Edit Knight nurse");
-    await enterText("Worth remembering", "Night nurse");
+    await enterText("Fact", "Night nurse");
     await pressButton("Save");
 
     expect(await screen.findByRole("button", { name: "Edit Night nurse" })).toBeOnTheScreen();
@@ -272,6 +272,23 @@ describe("corrections", () => {
     expect(screen.getByText("4 Mar")).toBeOnTheScreen();
   });
 
+  test("a note that arrived for a deleted person moves to the chosen person", async () => {
+    const { services, personId } = await createLena();
+    await createTestPerson(services, { name: "Mia" });
+    await deletePerson(services, personId);
+    await createTestNote(services, { personId, transcript: "We went climbing" });
+    await renderApp(services);
+
+    await pressButton("See the note");
+    await pressButton("Choose a person");
+    await pressButton(/^Mia/);
+    await pressButton("Move note");
+    await pressButton("Open");
+
+    expect(await screen.findByRole("heading", { name: "Mia" })).toBeOnTheScreen();
+    expect(await screen.findByText("We went climbing")).toBeOnTheScreen();
+  });
+
   test("a merge asks which name to keep and opens the merged person", async () => {
     const { services, personId } = await createLena();
     await createTestPerson(services, { name: "Lina" });
@@ -285,6 +302,15 @@ describe("corrections", () => {
 
     expect(await screen.findByRole("button", { name: "Record about Lina" })).toBeOnTheScreen();
   });
+});
+
+test("Coming up omits a trip whose date has passed", async () => {
+  const { services, personId } = await createLena();
+  await createTestReminder(services, { personId, kind: "trip", title: "Lisbon", eventDate: "2027-01-05" });
+
+  await openPerson({ services, personId });
+
+  expect(screen.getByRole("button", { name: /^Coming up, Add a date/ })).toBeOnTheScreen();
 });
 
 test("a denied camera leads to the system's settings", async () => {

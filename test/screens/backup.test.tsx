@@ -60,7 +60,7 @@ test("the backup screen names what a backup leaves out", async () => {
 
   await renderApp(services, { initialUrl: "/backup" });
 
-  expect(await screen.findByText("1 unfinished note")).toBeOnTheScreen();
+  expect(await screen.findByText("1 note to review")).toBeOnTheScreen();
   expect(screen.getByText("1 recording isn’t on this phone yet")).toBeOnTheScreen();
 });
 

@@ -41,7 +41,7 @@ function Omissions({ summary }: { summary: BackupSummary }): ReactElement | null
         <Banner
           icon="create-outline"
           tint="birthday"
-          title={formatCount(summary.draftCount, "unfinished note")}
+          title={`${formatCount(summary.draftCount, "note")} to review`}
           message="A note is included once you review and save it."
         />
       )}

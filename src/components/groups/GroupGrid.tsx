@@ -24,12 +24,17 @@ function TileRow({ groups: [leftGroup, rightGroup] }: { groups: GroupSummary[] }
 
 export function GroupGrid({ groups }: { groups: GroupSummary[] }): ReactElement {
   const createGroup = useCreateGroup();
+
+  function createSuggestedGroup(name: string): void {
+    if (!createGroup.isPending) createGroup.mutate(name);
+  }
+
   const suggestions = getSuggestedGroupNames(groups).map((name) => (
     <AddChip
       key={name}
       label={name}
       accessibilityLabel={`Create ${name}`}
-      onPress={() => createGroup.mutate(name)}
+      onPress={() => createSuggestedGroup(name)}
     />
   ));
 

@@ -25,7 +25,7 @@ export function NewGroupButton(): ReactElement {
         <TextSheet
           title="New group"
           label="Group name"
-          placeholder="Book club"
+          placeholder="Like “Book club”"
           submitLabel="Create group"
           schema={groupNameSchema}
           onSubmit={createGroupAndChooseMembers}

@@ -18,7 +18,7 @@ function Transcript({ note: { id, transcript } }: { note: Note }): ReactElement 
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [id]);
 
   if (transcript.length <= MAX_UNCOLLAPSED_LENGTH) {
-    return <Text color="textSecondary">{transcript || "This recording has no transcript."}</Text>;
+    return <Text color="textSecondary">{transcript || "This recording has no text."}</Text>;
   }
   return (
     <Touchable

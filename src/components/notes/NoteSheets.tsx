@@ -29,7 +29,7 @@ export function NoteSheets({ sheet: { name, note }, owner, onChange }: NoteSheet
   const editTranscript = useEditTranscript();
   const closeSheet = (): void => onChange(null);
   const menuItems: MenuItem[] = [
-    { icon: "create-outline", title: "Edit transcript", onPress: () => onChange({ name: "edit", note }) },
+    { icon: "create-outline", title: "Edit the text", onPress: () => onChange({ name: "edit", note }) },
     {
       icon: "arrow-redo-outline",
       title: "Move to someone else",
@@ -49,8 +49,8 @@ export function NoteSheets({ sheet: { name, note }, owner, onChange }: NoteSheet
     case "edit":
       return (
         <TextSheet
-          title="Edit transcript"
-          label="Transcript"
+          title="Edit the text"
+          label="Your note"
           multiline
           initialText={note.transcript}
           schema={getSavedTranscriptSchema(note)}

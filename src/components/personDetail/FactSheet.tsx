@@ -19,15 +19,15 @@ interface FactSheetProps {
 const INTEREST_OPTIONS = {
   noun: "interest",
   label: "Interest",
-  placeholder: "ceramics",
+  placeholder: "Like “ceramics”",
   autoCapitalize: "none",
   schema: interestSchema,
 } as const;
 
 const FACT_OPTIONS = {
   noun: "fact",
-  label: "Worth remembering",
-  placeholder: "Has a greyhound called Pixel",
+  label: "Fact",
+  placeholder: "Like “Has a greyhound called Pixel”",
   multiline: true,
   schema: factTextSchema,
 } as const;

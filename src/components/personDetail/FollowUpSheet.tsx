@@ -14,7 +14,7 @@ interface FollowUpSheetProps {
   onClose(): void;
 }
 
-const FIELD_PROPS = { label: "Follow-up", placeholder: "Send the podcast", isDateOptional: true };
+const FIELD_PROPS = { label: "Follow-up", placeholder: "Like “Send the podcast”", isDateOptional: true };
 
 export function FollowUpSheet({ personId, followUp, onDelete, onClose }: FollowUpSheetProps): ReactElement {
   const addFollowUp = useAddFollowUp();

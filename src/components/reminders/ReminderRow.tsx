@@ -94,7 +94,7 @@ export function ReminderRow({
 
   function openPerson(): void {
     // The row follows the pointer, so the release that ends a swipe lands on it too.
-    if (!isSwipingRef.current) router.push(`/people/${reminder.person.id}`);
+    if (!isSwipingRef.current) router.navigate(`/people/${reminder.person.id}`);
   }
 
   return (
@@ -112,7 +112,12 @@ export function ReminderRow({
           label={`Options for ${headline}`}
           onPress={onOpenMenu}
         />
-        <Checkbox label={headline} isChecked={isDone} onChange={() => actions.completeReminder(reminder)} />
+        <Checkbox
+          key={reminder.id}
+          label={headline}
+          isChecked={isDone}
+          onChange={() => actions.completeReminder(reminder)}
+        />
       </Animated.View>
     </ReminderSwipeActions>
   );

@@ -39,6 +39,7 @@ const DATED_KINDS: DetailKind[] = ["trip", "milestone", "followup"];
 
 export function DetailsSection({ review: { draft, subject, details } }: { review: Review }): ReactElement {
   const editReview = useEditReview(draft.id);
+  const submitDetail = useEditReview(draft.id, { errorDisplay: "inline" });
   const hasGroups = Boolean(useGroups()?.length);
   const sameDayGroups = useSameDayGroups(draft.recordedOn) ?? [];
   const [editor, setEditor] = useState<{ kind: DetailKind; detail: ReviewDetail | null } | null>(null);
@@ -95,7 +96,7 @@ export function DetailsSection({ review: { draft, subject, details } }: { review
       <DetailSheet
         kind={kind}
         detail={detail}
-        onSubmit={(next) => editReview.mutateAsync({ type: "editDetail", previous: detail, next })}
+        onSubmit={(next) => submitDetail.mutateAsync({ type: "editDetail", previous: detail, next })}
         onClose={closeEditor}
       />
     );

@@ -13,11 +13,13 @@ import { ConfirmSheet } from "../ui/sheets/ConfirmSheet";
 interface DraftActionsProps {
   draft: NoteDraft;
   mainAction: { label: string; onPress(): void };
+  /** An empty draft is discarded without a confirmation. */
+  isEmpty?: boolean;
   disabled?: boolean;
 }
 
 /** Discard, with its confirmation, beside the screen's main action. */
-export function DraftActions({ draft, mainAction, disabled }: DraftActionsProps): ReactElement {
+export function DraftActions({ draft, mainAction, isEmpty, disabled }: DraftActionsProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const discardDraft = useDiscardDraft();
   const showToast = useShowToast();
@@ -27,9 +29,18 @@ export function DraftActions({ draft, mainAction, disabled }: DraftActionsProps)
     showToast({ message: "Note discarded" });
   }
 
+  function discardNote(): void {
+    discardDraft.mutate(draft.id, { onSuccess: handleDiscarded });
+  }
+
   return (
     <View style={styles.actions}>
-      <Button variant="secondary" label="Discard" disabled={disabled} onPress={() => setIsConfirming(true)} />
+      <Button
+        variant="secondary"
+        label="Discard"
+        disabled={disabled}
+        onPress={isEmpty ? discardNote : () => setIsConfirming(true)}
+      />
       <Button {...mainAction} disabled={disabled} style={styles.mainAction} />
       {isConfirming && (
         <ConfirmSheet
@@ -38,7 +49,7 @@ export function DraftActions({ draft, mainAction, disabled }: DraftActionsProps)
           confirmLabel="Discard note"
           cancelLabel="Keep it"
           isDestructive
-          onConfirm={() => discardDraft.mutate(draft.id, { onSuccess: handleDiscarded })}
+          onConfirm={discardNote}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -63,7 +63,7 @@ export function TranscriptCard({
       {canCollapse && (
         <Button
           variant="link"
-          label={isExpanded ? "Show less" : "Show all"}
+          label={isExpanded ? "Show less" : "Show more"}
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.expandButton}
         />

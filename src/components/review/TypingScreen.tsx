@@ -59,7 +59,13 @@ function NewNoteEditor({ draft, note }: EditorProps): ReactElement {
   return (
     <ScrollScreen
       header={<DraftHeader draft={draft} title="Type a note" />}
-      footer={<DraftActions draft={draft} mainAction={{ label: "Continue", onPress: note.submit }} />}
+      footer={
+        <DraftActions
+          draft={draft}
+          isEmpty={draft.audioSizeBytes === null && note.text === ""}
+          mainAction={{ label: "Continue", onPress: note.submit }}
+        />
+      }
     >
       <NoteFields draft={draft} note={note} />
       {draft.audioSizeBytes !== null && note.text === "" && (

@@ -35,5 +35,5 @@ export function ValueRow({ icon, title, value, onPress }: ValueRowProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  value: { paddingHorizontal: spacing.gap, paddingVertical: 7, borderRadius: radii.round },
+  value: { maxWidth: "45%", paddingHorizontal: spacing.gap, paddingVertical: 7, borderRadius: radii.round },
 });

@@ -20,8 +20,8 @@ export function DeleteAllScope({ status }: { status: SyncStatus }): ReactElement
           leading={<IconTile icon="people-outline" />}
         />
         <ListRow
-          title="Notes and drafts"
-          caption="With their recordings."
+          title="Notes"
+          caption="Saved or still to review, with their recordings."
           leading={<IconTile icon="mic-outline" />}
         />
         <ListRow

@@ -13,7 +13,7 @@ export const DETAIL_KIND_NAMES: Record<DetailKind, string> = {
   trip: "Trip",
   milestone: "Milestone",
   followup: "Follow-up",
-  fact: "Story",
+  fact: "Fact",
   group: "Group",
 };
 

@@ -22,11 +22,15 @@ export const PersonRow = memo(function PersonRow({
   const reminderLabel =
     nextReminder && (nextReminder.reminderDate <= today ? "Today" : formatDate(nextReminder.reminderDate));
 
+  // Tells two people of the same name apart when no group tag does.
+  const caption = groups.length === 0 ? person.howWeMet : null;
+
   return (
     <PersonLinkRow
       {...position}
       person={person}
       descriptions={[
+        caption ?? "",
         ...groups.map(({ name }) => name),
         reminderLabel ? `next reminder ${reminderLabel}` : "",
       ]}
@@ -44,6 +48,11 @@ export const PersonRow = memo(function PersonRow({
       <Text variant="rowTitle" numberOfLines={1}>
         {person.name}
       </Text>
+      {caption !== null && (
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {caption}
+        </Text>
+      )}
       {groups.length > 0 && (
         <View style={styles.inline}>
           {groups.slice(0, MAX_TAG_COUNT).map((group) => (
