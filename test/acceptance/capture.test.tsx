@@ -123,6 +123,7 @@ describe("Record", () => {
       services.authenticator.isAuthenticationSuccessful = false;
       services.appLifecycle.setState("background");
       services.appLifecycle.setState("active");
+      services.recorder.permission.setStatus("granted");
       return "granted";
     });
     await renderApp(services);

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
 
 import { LicenseSheet } from "@/components/privacy/LicenseSheet";
-import { ListCardSegment } from "@/components/ui/Card";
-import { Icon } from "@/components/ui/Icon";
+import { getSegmentPosition, ListCardSegment } from "@/components/ui/Card";
+import { Chevron } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -17,11 +17,11 @@ export default function LicensesRoute(): ReactElement {
         data={PACKAGE_LICENSES}
         keyExtractor={({ name }) => name}
         renderItem={({ item, index }) => (
-          <ListCardSegment isFirst={index === 0} isLast={index === PACKAGE_LICENSES.length - 1}>
+          <ListCardSegment {...getSegmentPosition(index, PACKAGE_LICENSES.length)}>
             <ListRow
               title={item.name}
               caption={item.license}
-              trailing={<Icon name="chevron-forward" color="iconMuted" />}
+              trailing={<Chevron />}
               onPress={() => setOpenLicense(item)}
             />
           </ListCardSegment>

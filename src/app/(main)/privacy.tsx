@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 
 import { PrivacySection } from "@/components/privacy/PrivacySection";
 import { PRIVACY_SECTIONS } from "@/components/privacy/privacySections";
-import { LinkRow } from "@/components/settings/LinkRow";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
+import { LinkRow } from "@/components/ui/LinkRow";
 import { ListRow } from "@/components/ui/ListRow";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";

@@ -29,7 +29,20 @@ export function GroupTag({ group }: { group: Pick<VisibleGroup, "id" | "name"> }
   );
 }
 
+/** Renders nothing without groups. */
+export function GroupTagList({ groups }: { groups: readonly VisibleGroup[] }): ReactElement | null {
+  if (groups.length === 0) return null;
+  return (
+    <View style={styles.list}>
+      {groups.map((group) => (
+        <GroupTag key={group.id} group={group} />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  list: { flexDirection: "row", flexWrap: "wrap", gap: 5 },
   dot: { width: 7, height: 7, borderRadius: radii.round },
   tag: {
     maxWidth: "100%",

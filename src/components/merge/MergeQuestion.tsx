@@ -8,8 +8,7 @@ import { useDateFormatter } from "@/state/dates";
 
 import { Avatar } from "../people/Avatar";
 import { ListCard } from "../ui/Card";
-import { CheckMark } from "../ui/Checkbox";
-import { ListRow } from "../ui/ListRow";
+import { ChoiceRow } from "../ui/ChoiceRow";
 import { SectionLabel } from "../ui/SectionLabel";
 
 interface MergeQuestionProps {
@@ -30,15 +29,13 @@ export function MergeQuestion({ field, pair, chosenPersonId, onChoose }: MergeQu
           {pair.map((records) => {
             const { id, name } = records.person;
             return (
-              <ListRow
+              <ChoiceRow
                 key={id}
-                role="radio"
-                aria-checked={id === chosenPersonId}
+                isSelected={id === chosenPersonId}
                 title={formatMergeOption(field, records, formatter)}
                 leading={
                   field === "photoId" && <Avatar person={{ id, name, photoId: getPhotoId(records) }} />
                 }
-                trailing={<CheckMark isChecked={id === chosenPersonId} />}
                 onPress={() => onChoose(id)}
               />
             );

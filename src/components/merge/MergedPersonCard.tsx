@@ -8,7 +8,7 @@ import { joinCaptionParts } from "@/domain/text/formatText";
 import { useDateFormatter } from "@/state/dates";
 import { spacing } from "@/theme/layout";
 
-import { GroupTag } from "../groups/GroupTag";
+import { GroupTagList } from "../groups/GroupTag";
 import { Avatar } from "../people/Avatar";
 import { ListCard } from "../ui/Card";
 import { Text } from "../ui/Text";
@@ -39,11 +39,7 @@ export function MergedPersonCard({ records, groups }: MergedPersonCardProps): Re
               {caption}
             </Text>
           )}
-          <View style={styles.groups}>
-            {groups.map((group) => (
-              <GroupTag key={group.id} group={group} />
-            ))}
-          </View>
+          <GroupTagList groups={groups} />
         </View>
       </View>
       {recordCounts !== "" && (
@@ -58,6 +54,5 @@ export function MergedPersonCard({ records, groups }: MergedPersonCardProps): Re
 const styles = StyleSheet.create({
   profile: { flexDirection: "row", gap: spacing.gap, paddingVertical: 14 },
   texts: { flex: 1, justifyContent: "center", gap: 3 },
-  groups: { flexDirection: "row", flexWrap: "wrap", gap: 5 },
   recordCounts: { paddingVertical: spacing.gap },
 });

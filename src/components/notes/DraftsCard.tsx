@@ -8,7 +8,7 @@ import { useDrafts } from "@/state/drafts";
 import { radii, spacing } from "@/theme/layout";
 
 import { TouchableCard } from "../ui/Card";
-import { Icon } from "../ui/Icon";
+import { Chevron } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
 import { Text } from "../ui/Text";
 
@@ -32,7 +32,7 @@ export function DraftsCard(): ReactElement | null {
           {formatDraftPreview(newestDraft)}
         </Text>
       </View>
-      <Icon name="chevron-forward" size={18} color="iconMuted" />
+      <Chevron />
     </TouchableCard>
   );
 }

@@ -13,6 +13,7 @@ import {
 import { getGivenName } from "@/domain/people/names";
 import { formatRecordCounts } from "@/domain/people/personRecords";
 import type { Note, Person } from "@/domain/records/records";
+import { DETAIL_KIND_NAMES } from "@/domain/review/detailText";
 import { joinCaptionParts } from "@/domain/text/formatText";
 import { useFormSubmission } from "@/hooks/useFormSubmission";
 import { useDateFormatter } from "@/state/dates";
@@ -20,18 +21,11 @@ import { useMoveNote, useNoteDetails } from "@/state/savedNotes";
 import { useShowToast } from "@/state/toasts";
 
 import { ListCard } from "../ui/Card";
-import { CheckMark } from "../ui/Checkbox";
+import { ChoiceRow } from "../ui/ChoiceRow";
 import { DETAIL_KINDS } from "../ui/detailKinds";
-import { IconTile, type IconTileProps } from "../ui/IconTile";
-import { ListRow } from "../ui/ListRow";
+import { IconTile } from "../ui/IconTile";
 import { SheetFormActions } from "../ui/sheets/SheetFormActions";
 import { Text } from "../ui/Text";
-
-const FIELD_APPEARANCES: Record<MovableField, IconTileProps & { label: string }> = {
-  birthday: { ...DETAIL_KINDS.birthday, label: "Birthday" },
-  howWeMet: { ...DETAIL_KINDS.howWeMet, label: "How you met" },
-  nickname: { icon: "happy-outline", tint: "name", label: "Nickname" },
-};
 
 interface FieldRowProps {
   field: MovableField;
@@ -43,7 +37,6 @@ interface FieldRowProps {
 
 function FieldRow({ field, owner, recipient, isChecked, onPress }: FieldRowProps): ReactElement {
   const { formatBirthday } = useDateFormatter();
-  const { label, ...iconTileProps } = FIELD_APPEARANCES[field];
 
   function formatValue(person: NoteRecipient): string {
     const value = person[field] ?? "";
@@ -52,13 +45,12 @@ function FieldRow({ field, owner, recipient, isChecked, onPress }: FieldRowProps
 
   const warning = wouldReplaceValue(field, owner, recipient) && `replaces “${formatValue(recipient)}”`;
   return (
-    <ListRow
+    <ChoiceRow
       role="checkbox"
-      aria-checked={isChecked}
+      isSelected={isChecked}
       title={formatValue(owner)}
-      caption={joinCaptionParts([label, warning])}
-      leading={<IconTile {...iconTileProps} />}
-      trailing={<CheckMark isChecked={isChecked} />}
+      caption={joinCaptionParts([DETAIL_KIND_NAMES[field], warning])}
+      leading={<IconTile {...DETAIL_KINDS[field]} />}
       onPress={onPress}
     />
   );

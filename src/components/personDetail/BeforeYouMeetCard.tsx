@@ -9,7 +9,7 @@ import { useFollowUpActions } from "@/hooks/personDetail/useFollowUpActions";
 import { useUndoableFactDeletion } from "@/hooks/personDetail/useUndoableFactDeletion";
 import { useDateFormatter, useToday } from "@/state/dates";
 
-import { DetailRow } from "./DetailRow";
+import { CompactRow } from "./CompactRow";
 import { FactSheet } from "./FactSheet";
 import { FollowUpList } from "./FollowUpList";
 import { FollowUpSheet } from "./FollowUpSheet";
@@ -27,7 +27,7 @@ function FactList({ facts, onEdit }: { facts: Fact[]; onEdit(fact: Fact): void }
   return (
     <View style={styles.facts}>
       {otherFacts.map((fact) => (
-        <DetailRow
+        <CompactRow
           key={fact.id}
           icon={DETAIL_KINDS.fact.icon}
           text={fact.text}

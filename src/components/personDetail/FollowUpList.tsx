@@ -6,7 +6,7 @@ import type { FollowUp } from "@/domain/records/records";
 import { useDateFormatter, useToday } from "@/state/dates";
 import { spacing } from "@/theme/layout";
 
-import { DetailRow } from "./DetailRow";
+import { CompactRow } from "./CompactRow";
 import { Checkbox } from "../ui/Checkbox";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
@@ -74,7 +74,7 @@ export function FollowUpList({
     <View>
       {openFollowUps.map(renderRow)}
       {doneFollowUps.length > 0 && (
-        <DetailRow
+        <CompactRow
           icon={isShowingDone ? "chevron-up" : "chevron-down"}
           text={`${doneFollowUps.length} done`}
           label={`${doneFollowUps.length} done`}

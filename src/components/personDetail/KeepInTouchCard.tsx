@@ -9,7 +9,7 @@ import { radii } from "@/theme/layout";
 
 import { ListCard } from "../ui/Card";
 import { DETAIL_KINDS } from "../ui/detailKinds";
-import { Icon } from "../ui/Icon";
+import { Chevron } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
 
@@ -33,7 +33,7 @@ export function KeepInTouchCard({ detail, onPress }: KeepInTouchCardProps): Reac
         title="Keep in touch"
         caption={joinCaptionParts([KEEP_IN_TOUCH_LABELS[reminder.keepInTouchInterval], dueText])}
         leading={<IconTile {...DETAIL_KINDS.keepInTouch} />}
-        trailing={<Icon name="chevron-forward" size={18} color="iconMuted" />}
+        trailing={<Chevron />}
         onPress={onPress}
       />
     </ListCard>

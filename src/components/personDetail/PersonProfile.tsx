@@ -8,7 +8,7 @@ import { joinCaptionParts } from "@/domain/text/formatText";
 import { useDateFormatter, useToday } from "@/state/dates";
 import { spacing } from "@/theme/layout";
 
-import { GroupTag } from "../groups/GroupTag";
+import { GroupTagList } from "../groups/GroupTag";
 import { Avatar } from "../people/Avatar";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
@@ -56,13 +56,7 @@ export function PersonProfile({ detail, onPressPhoto }: PersonProfileProps): Rea
             {caption}
           </Text>
         )}
-        {groups.length > 0 && (
-          <View style={styles.groups}>
-            {groups.map((group) => (
-              <GroupTag key={group.id} group={group} />
-            ))}
-          </View>
-        )}
+        <GroupTagList groups={groups} />
       </View>
     </View>
   );
@@ -73,5 +67,4 @@ const styles = StyleSheet.create({
   texts: { flex: 1, justifyContent: "center", gap: 4, minHeight: AVATAR_SIZE },
   names: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.smallGap },
   name: { maxWidth: "100%" },
-  groups: { flexDirection: "row", flexWrap: "wrap", gap: 5 },
 });

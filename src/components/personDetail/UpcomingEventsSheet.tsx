@@ -11,7 +11,7 @@ import { ReminderMenu } from "../reminders/ReminderMenu";
 import { Button } from "../ui/Button";
 import { ListCard } from "../ui/Card";
 import { DETAIL_KINDS } from "../ui/detailKinds";
-import { Icon } from "../ui/Icon";
+import { Chevron } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
 import { Sheet } from "../ui/sheets/Sheet";
@@ -54,7 +54,7 @@ export function UpcomingEventsSheet({
                   formatDayDistance(event.occurrenceDate, today),
                 ])}
                 leading={<IconTile {...DETAIL_KINDS[event.kind]} />}
-                trailing={<Icon name="chevron-forward" size={18} color="iconMuted" />}
+                trailing={<Chevron />}
                 onPress={() => selectEvent(event)}
               />
             ))}

@@ -5,9 +5,9 @@ import { Controller, useForm } from "react-hook-form";
 import { personFormSchema, type PersonFormValues } from "@/domain/people/personForm";
 import { useFormSubmission } from "@/hooks/useFormSubmission";
 
-import { BirthdayField } from "./BirthdayField";
 import { InterestsField } from "./InterestsField";
 import { GroupSelector } from "../groups/GroupSelector";
+import { BirthdayField } from "../people/BirthdayField";
 import { Button } from "../ui/Button";
 import { ErrorText } from "../ui/ErrorText";
 import { FormTextField } from "../ui/FormTextField";
@@ -85,7 +85,7 @@ export function PersonFormScreen({
       <Controller
         control={form.control}
         name="birthday"
-        render={({ field }) => <BirthdayField birthday={field.value} onChange={field.onChange} />}
+        render={({ field }) => <BirthdayField isOptional birthday={field.value} onChange={field.onChange} />}
       />
       <SectionLabel title="Interests" />
       <InterestsField form={form} />

@@ -8,9 +8,8 @@ import { useShowToast } from "@/state/toasts";
 
 import { PausedRemindersNotice } from "./PausedRemindersNotice";
 import { ListCard } from "../ui/Card";
-import { CheckMark } from "../ui/Checkbox";
+import { ChoiceRow } from "../ui/ChoiceRow";
 import { ErrorText } from "../ui/ErrorText";
-import { ListRow } from "../ui/ListRow";
 import { Sheet } from "../ui/sheets/Sheet";
 import { Text } from "../ui/Text";
 
@@ -43,12 +42,10 @@ export function KeepInTouchSheet({ personId, onClose }: KeepInTouchSheetProps): 
       <Text color="textSecondary">A quiet nudge to say hello. Each new note starts the wait again.</Text>
       <ListCard>
         {INTERVAL_OPTIONS.map((interval) => (
-          <ListRow
+          <ChoiceRow
             key={getOptionLabel(interval)}
-            role="radio"
-            aria-checked={interval === currentInterval}
+            isSelected={interval === currentInterval}
             title={getOptionLabel(interval)}
-            trailing={<CheckMark isChecked={interval === currentInterval} />}
             onPress={() => selectInterval(interval)}
           />
         ))}

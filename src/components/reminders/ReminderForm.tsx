@@ -12,7 +12,7 @@ import { useFormSubmission } from "@/hooks/useFormSubmission";
 import { useToday } from "@/state/dates";
 
 import { PausedRemindersNotice } from "./PausedRemindersNotice";
-import { BirthdayField, KindField, PersonField, TitleAndDateFields } from "./ReminderFormFields";
+import { KindField, PersonField, ReminderBirthdayField, TitleAndDateFields } from "./ReminderFormFields";
 import { SheetFormActions } from "../ui/sheets/SheetFormActions";
 
 interface ReminderFormProps {
@@ -39,7 +39,11 @@ export function ReminderForm({ initialValues, canChangeKind, onSubmit }: Reminde
     <>
       {initialValues.personId === null && <PersonField control={control} onSelect={prefillBirthday} />}
       {canChangeKind && <KindField control={control} />}
-      {kind === "birthday" ? <BirthdayField control={control} /> : <TitleAndDateFields control={control} />}
+      {kind === "birthday" ? (
+        <ReminderBirthdayField control={control} />
+      ) : (
+        <TitleAndDateFields control={control} />
+      )}
       <PausedRemindersNotice personId={personId} />
       <SheetFormActions submission={submission} submitLabel="Save reminder" />
     </>

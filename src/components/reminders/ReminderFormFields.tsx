@@ -8,11 +8,10 @@ import {
   type ReminderFormValues,
   type ReminderInput,
 } from "@/domain/reminders/reminderInput";
-import { useDateFormatter } from "@/state/dates";
 import { usePersonSummary } from "@/state/personSummaries";
 
 import { ReminderKindPicker } from "./ReminderKindPicker";
-import { BirthdaySheet } from "../people/BirthdaySheet";
+import { BirthdayField } from "../people/BirthdayField";
 import { PersonPickerSheet } from "../people/PersonPickerSheet";
 import { DateField } from "../ui/DateField";
 import { FormTextField } from "../ui/FormTextField";
@@ -70,37 +69,16 @@ export function KindField({ control }: FieldProps): ReactElement {
   return <ReminderKindPicker value={field.value} onChange={field.onChange} />;
 }
 
-export function BirthdayField({ control }: FieldProps): ReactElement {
+export function ReminderBirthdayField({ control }: FieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name: "birthday" });
-  const { formatBirthday } = useDateFormatter();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function handleSubmit(birthday: Birthday): void {
+  function handleChange(birthday: Birthday | null): void {
     field.onChange(birthday);
+    // Marks the field as touched, so that choosing a person afterwards keeps this value.
     field.onBlur();
   }
 
-  return (
-    <>
-      <SelectField
-        label="Birthday"
-        placeholder="Enter the day and month"
-        icon="gift-outline"
-        value={field.value && formatBirthday(field.value)}
-        error={fieldState.error?.message}
-        isExpanded={isSheetOpen}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && (
-        <BirthdaySheet
-          title="Birthday"
-          initialBirthday={field.value}
-          onSubmit={handleSubmit}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
-  );
+  return <BirthdayField birthday={field.value} error={fieldState.error?.message} onChange={handleChange} />;
 }
 
 export function TitleAndDateFields({ control }: FieldProps): ReactElement {

@@ -14,7 +14,7 @@ import { useGroups } from "@/state/groups";
 import { useEditReview, useSameDayGroups } from "@/state/reviews";
 
 import { DetailChip } from "./DetailChip";
-import { DetailRow } from "./DetailRow";
+import { DetailKindRow } from "./DetailKindRow";
 import { DetailSheet } from "./DetailSheet";
 import { GroupsSheet } from "./GroupsSheet";
 import { ListCard } from "../ui/Card";
@@ -60,7 +60,7 @@ export function DetailsSection({ review: { draft, subject, details } }: { review
 
   function renderRow(kind: DetailKind): ReactElement {
     return (
-      <DetailRow key={kind} kind={kind}>
+      <DetailKindRow key={kind} kind={kind}>
         {details
           .filter((detail) => detail.kind === kind)
           .map((detail, index) => (
@@ -78,7 +78,7 @@ export function DetailsSection({ review: { draft, subject, details } }: { review
             onPress={() => setEditor({ kind, detail: null })}
           />
         )}
-      </DetailRow>
+      </DetailKindRow>
     );
   }
 

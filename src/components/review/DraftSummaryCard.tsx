@@ -8,7 +8,7 @@ import { useDateFormatter } from "@/state/dates";
 import { spacing } from "@/theme/layout";
 
 import { TouchableCard } from "../ui/Card";
-import { Icon } from "../ui/Icon";
+import { Chevron } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
 import { Text } from "../ui/Text";
 
@@ -28,7 +28,7 @@ export function DraftSummaryCard({ draft }: { draft: NoteDraft }): ReactElement 
         </Text>
         <Text numberOfLines={2}>{preview}</Text>
       </View>
-      <Icon name="chevron-forward" size={18} color="iconMuted" />
+      <Chevron />
     </TouchableCard>
   );
 }

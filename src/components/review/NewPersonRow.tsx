@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Icon } from "../ui/Icon";
+import { Chevron } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
 
@@ -11,7 +11,7 @@ export function NewPersonRow({ caption, onPress }: { caption: string; onPress():
       titleVariant="rowTitle"
       caption={caption}
       leading={<IconTile icon="person-add-outline" diameter={40} />}
-      trailing={<Icon name="chevron-forward" size={18} color="iconMuted" />}
+      trailing={<Chevron />}
       onPress={onPress}
     />
   );

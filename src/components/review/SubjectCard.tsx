@@ -12,7 +12,7 @@ import { Avatar } from "../people/Avatar";
 import { PersonOptionRow } from "../people/PersonOptionRow";
 import { Button } from "../ui/Button";
 import { ListCard } from "../ui/Card";
-import { Icon } from "../ui/Icon";
+import { Chevron } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { IconTile } from "../ui/IconTile";
 import { Text } from "../ui/Text";
@@ -82,7 +82,7 @@ export function SubjectCard({ review, onChoose, onSearch }: SubjectCardProps): R
             <PersonOptionRow
               key={person.id}
               person={person}
-              trailing={<Icon name="chevron-forward" size={18} color="iconMuted" />}
+              trailing={<Chevron />}
               onPress={() => onChoose({ type: "existing", personId: person.id })}
             />
           ))}

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { LinkRow } from "./LinkRow";
 import { ListCard } from "../ui/Card";
+import { LinkRow } from "../ui/LinkRow";
 import { SectionLabel } from "../ui/SectionLabel";
 
 export function DataSettings(): ReactElement {

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
 
+import { LinkRow } from "@/components/ui/LinkRow";
 import { describeDictationLocale } from "@/domain/dictation/dictationLanguages";
 import { useDictationLanguages } from "@/state/dictationLanguages";
 import { useServices } from "@/state/services";
 
 import { DictationLanguageSheet } from "./DictationLanguageSheet";
-import { LinkRow } from "./LinkRow";
 
 export function DictationLanguageRow({ selectedLocale }: { selectedLocale: string | null }): ReactElement {
   const { localization } = useServices();

@@ -6,7 +6,7 @@ import { useUpdateSettings } from "@/state/settings";
 
 import { Banner } from "../ui/Banner";
 import { ListCard } from "../ui/Card";
-import { CheckMark } from "../ui/Checkbox";
+import { ChoiceRow } from "../ui/ChoiceRow";
 import { Icon } from "../ui/Icon";
 import { ListRow } from "../ui/ListRow";
 import { SectionLabel } from "../ui/SectionLabel";
@@ -68,12 +68,10 @@ export function DictationLanguageSheet({
       )}
       <ListCard>
         {[null, ...installedLocales].map((locale) => (
-          <ListRow
+          <ChoiceRow
             key={locale ?? "device"}
-            role="radio"
-            aria-checked={locale === selectedLocale}
+            isSelected={locale === selectedLocale}
             title={locale ? formatLocaleName(locale) : "Same as my phone"}
-            trailing={<CheckMark isChecked={locale === selectedLocale} />}
             onPress={() => updateSettings.mutate({ dictationLocale: locale }, { onSuccess: onClose })}
           />
         ))}

@@ -5,8 +5,7 @@ import { formatLeadTimeOption } from "@/domain/settings/settingsText";
 import { useUpdateSettings } from "@/state/settings";
 
 import { ListCard } from "../ui/Card";
-import { CheckMark } from "../ui/Checkbox";
-import { ListRow } from "../ui/ListRow";
+import { ChoiceRow } from "../ui/ChoiceRow";
 import { Sheet } from "../ui/sheets/Sheet";
 import { Text } from "../ui/Text";
 
@@ -22,12 +21,10 @@ export function LeadTimeSheet({ selectedDayCount, onClose }: LeadTimeSheetProps)
       <Text color="textSecondary">How early would you like to hear about a birthday?</Text>
       <ListCard>
         {BIRTHDAY_LEAD_DAY_OPTIONS.map((dayCount) => (
-          <ListRow
+          <ChoiceRow
             key={dayCount}
-            role="radio"
-            aria-checked={dayCount === selectedDayCount}
+            isSelected={dayCount === selectedDayCount}
             title={formatLeadTimeOption(dayCount)}
-            trailing={<CheckMark isChecked={dayCount === selectedDayCount} />}
             onPress={() => updateSettings.mutate({ birthdayLeadDays: dayCount }, { onSuccess: onClose })}
           />
         ))}

@@ -4,10 +4,10 @@ import type { ReactElement } from "react";
 import type { Settings } from "@/domain/settings/settings";
 import { useUpdateSettings } from "@/state/settings";
 
-import { LinkRow } from "./LinkRow";
 import { AppLockRow } from "../appLock/AppLockRow";
 import { ListCard } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
+import { LinkRow } from "../ui/LinkRow";
 import { SectionLabel } from "../ui/SectionLabel";
 import { SwitchRow } from "../ui/SwitchRow";
 

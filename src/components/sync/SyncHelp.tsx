@@ -2,8 +2,8 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { ListCard } from "../ui/Card";
-import { Icon } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
+import { LinkRow } from "../ui/LinkRow";
 import { ListRow } from "../ui/ListRow";
 import { SectionLabel } from "../ui/SectionLabel";
 
@@ -24,11 +24,11 @@ export function SyncHelp({ canChooseDirectory }: { canChooseDirectory: boolean }
             leading={<IconTile icon="help-circle-outline" />}
           />
         )}
-        <ListRow
+        <LinkRow
+          icon="archive-outline"
           title={canChooseDirectory ? "Moving to an iPhone?" : "Moving to Android?"}
           caption="Take everything along in a backup."
-          leading={<IconTile icon="archive-outline" />}
-          trailing={<Icon name="chevron-forward" color="iconMuted" />}
+
           onPress={() => router.navigate("/backup")}
         />
       </ListCard>

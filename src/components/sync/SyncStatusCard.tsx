@@ -8,7 +8,7 @@ import { spacing } from "@/theme/layout";
 
 import { SyncStateIcon } from "./SyncStateIcon";
 import { Card, TouchableCard } from "../ui/Card";
-import { Icon } from "../ui/Icon";
+import { Chevron } from "../ui/Icon";
 import { Text } from "../ui/Text";
 
 export function SyncStatusCard(): ReactElement {
@@ -37,7 +37,7 @@ export function SyncStatusCard(): ReactElement {
           {caption}
         </Text>
       </View>
-      <Icon name="chevron-forward" color="iconMuted" />
+      <Chevron />
     </TouchableCard>
   );
 }

@@ -18,3 +18,8 @@ export function Icon({ name, size = 20, color = "textPrimary" }: IconProps): Rea
   const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
 }
+
+/** Marks a row or card that opens a screen or a sheet. */
+export function Chevron(): ReactElement {
+  return <Icon name="chevron-forward" size={18} color="iconMuted" />;
+}

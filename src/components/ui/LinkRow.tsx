@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { Icon, type IconName } from "../ui/Icon";
-import { IconTile } from "../ui/IconTile";
-import { ListRow, type ListRowProps } from "../ui/ListRow";
+import { Chevron, type IconName } from "./Icon";
+import { IconTile } from "./IconTile";
+import { ListRow, type ListRowProps } from "./ListRow";
 
 interface LinkRowProps extends Pick<ListRowProps, "title" | "caption" | "isDestructive"> {
   icon: IconName;
@@ -14,7 +14,7 @@ export function LinkRow({ icon, ...rowProps }: LinkRowProps): ReactElement {
     <ListRow
       {...rowProps}
       leading={<IconTile icon={icon} isDestructive={rowProps.isDestructive} />}
-      trailing={<Icon name="chevron-forward" color="iconMuted" />}
+      trailing={<Chevron />}
     />
   );
 }

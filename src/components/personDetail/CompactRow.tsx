@@ -7,7 +7,7 @@ import { Icon, type IconName } from "../ui/Icon";
 import { Text, type TextColor } from "../ui/Text";
 import { Touchable, type TouchableProps } from "../ui/Touchable";
 
-interface DetailRowProps extends Pick<TouchableProps, "label" | "aria-expanded"> {
+interface CompactRowProps extends Pick<TouchableProps, "label" | "aria-expanded"> {
   icon: IconName;
   text: string;
   color?: TextColor;
@@ -15,7 +15,7 @@ interface DetailRowProps extends Pick<TouchableProps, "label" | "aria-expanded">
 }
 
 /** A compact row whose icon lines up with the checkboxes of the follow-ups. */
-export function DetailRow({ icon, text, color, onPress, ...touchableProps }: DetailRowProps): ReactElement {
+export function CompactRow({ icon, text, color, onPress, ...touchableProps }: CompactRowProps): ReactElement {
   return (
     <Touchable onPress={() => onPress()} style={styles.row} {...touchableProps}>
       <View style={styles.icon}>

@@ -3,16 +3,19 @@ import { type ReactElement, useState } from "react";
 import type { Birthday } from "@/domain/people/birthday";
 import { useDateFormatter } from "@/state/dates";
 
-import { BirthdaySheet } from "../people/BirthdaySheet";
+import { BirthdaySheet } from "./BirthdaySheet";
 import { DETAIL_KINDS } from "../ui/detailKinds";
 import { SelectField } from "../ui/TextField";
 
 interface BirthdayFieldProps {
   birthday: Birthday | null;
+  /** Receives null only when `isOptional` is set. */
   onChange(birthday: Birthday | null): void;
+  isOptional?: boolean;
+  error?: string;
 }
 
-export function BirthdayField({ birthday, onChange }: BirthdayFieldProps): ReactElement {
+export function BirthdayField({ birthday, onChange, isOptional, error }: BirthdayFieldProps): ReactElement {
   const { formatBirthday } = useDateFormatter();
   const [isEditing, setIsEditing] = useState(false);
 
@@ -25,9 +28,10 @@ export function BirthdayField({ birthday, onChange }: BirthdayFieldProps): React
     <>
       <SelectField
         label="Birthday"
-        placeholder="Optional"
+        placeholder={isOptional ? "Optional" : "Enter the day and month"}
         icon={DETAIL_KINDS.birthday.icon}
         value={birthday && formatBirthday(birthday)}
+        error={error}
         isExpanded={isEditing}
         onPress={() => setIsEditing(true)}
       />
@@ -35,7 +39,9 @@ export function BirthdayField({ birthday, onChange }: BirthdayFieldProps): React
         <BirthdaySheet
           title="Birthday"
           initialBirthday={birthday}
-          secondaryAction={birthday ? { label: "Remove birthday", onPress: removeBirthday } : undefined}
+          secondaryAction={
+            isOptional && birthday ? { label: "Remove birthday", onPress: removeBirthday } : undefined
+          }
           onSubmit={onChange}
           onClose={() => setIsEditing(false)}
         />

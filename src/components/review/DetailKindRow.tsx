@@ -10,7 +10,7 @@ import { DETAIL_KINDS } from "../ui/detailKinds";
 import { IconTile } from "../ui/IconTile";
 
 /** The icon of one kind of detail, beside its chips. */
-export function DetailRow({ kind, children }: PropsWithChildren<{ kind: DetailKind }>): ReactElement {
+export function DetailKindRow({ kind, children }: PropsWithChildren<{ kind: DetailKind }>): ReactElement {
   return (
     <View style={styles.row}>
       <View accessible role="img" aria-label={DETAIL_KIND_NAMES[kind]} style={styles.icon}>
