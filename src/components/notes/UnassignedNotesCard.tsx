@@ -24,11 +24,21 @@ function formatTitle(notes: readonly Note[]): string {
   return `${formatCount(notes.length, "note needs", "notes need")} a person`;
 }
 
-function UnassignedNotesSheet({ notes, onClose }: { notes: Note[]; onClose(): void }): ReactElement {
-  const formatter = useDateFormatter();
-  const [noteSheet, setNoteSheet] = useState<OpenNoteSheet | null>(null);
+interface UnassignedNotesSheetProps {
+  notes: Note[];
+  /** Called after `onClose`. */
+  onOpenNoteSheet(sheet: OpenNoteSheet): void;
+  onClose(): void;
+}
 
-  if (noteSheet) return <NoteSheets sheet={noteSheet} owner={null} onChange={setNoteSheet} />;
+function UnassignedNotesSheet({ notes, onOpenNoteSheet, onClose }: UnassignedNotesSheetProps): ReactElement {
+  const formatter = useDateFormatter();
+  
+function openNoteSheet(sheet: OpenNoteSheet): void {
+onClose();
+onOpenNoteSheet(sheet);
+}
+
   return (
     <Sheet title={formatTitle(notes)} onClose={onClose}>
       {notes.slice(0, MAX_LISTED_NOTE_COUNT).map((note) => (
@@ -40,14 +50,14 @@ function UnassignedNotesSheet({ notes, onClose }: { notes: Note[]; onClose(): vo
                 variant="secondary"
                 isCompact
                 label="Choose a person"
-                onPress={() => setNoteSheet({ name: "move", note })}
+                onPress={() => openNoteSheet({ name: "move", note })}
                 style={styles.moveButton}
               />
               <IconButton
                 variant="filled"
                 icon="trash-outline"
                 label="Delete note"
-                onPress={() => setNoteSheet({ name: "delete", note })}
+                onPress={() => openNoteSheet({ name: "delete", note })}
               />
             </View>
           </NoteCard>
@@ -63,7 +73,8 @@ function UnassignedNotesSheet({ notes, onClose }: { notes: Note[]; onClose(): vo
 }
 
 function UnassignedNotesBanner({ notes }: { notes: Note[] }): ReactElement {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isListOpen, setIsListOpen] = useState(false);
+const [noteSheet, setNoteSheet] = useState<OpenNoteSheet | null>(null);
   return (
     <>
       <Banner
@@ -73,10 +84,11 @@ function UnassignedNotesBanner({ notes }: { notes: Note[] }): ReactElement {
         message="Saved on one phone while its person was deleted or merged on another."
         action={{
           label: notes.length === 1 ? "See the note" : "See the notes",
-          onPress: () => setIsSheetOpen(true),
+          onPress: () => setIsListOpen(true),
         }}
       />
-      {isSheetOpen && <UnassignedNotesSheet notes={notes} onClose={() => setIsSheetOpen(false)} />}
+      {isListOpen && <UnassignedNotesSheet notes={notes} onOpenNoteSheet={setNoteSheet} onClose={() => setIsListOpen(false)} />}
+{noteSheet && <NoteSheets sheet={noteSheet} owner={null} onChange={setNoteSheet} />}
     </>
   );
 }
