@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { ScrollView } from "react-native";
 
 import { ScreenList } from "@/components/ui/ScreenList";
 import { FIRST_PAGE_SIZE } from "@/hooks/useGrowingLimit";
@@ -136,11 +137,14 @@ describe("Reminders", () => {
 
 describe("more reminders than one page", () => {
   const SUNDAY_REMINDER_COUNT = 2 * FIRST_PAGE_SIZE + 5;
+  /** What setupNativeLibraries.js reports for every row. */
+  const ROW_HEIGHT = 64;
 
   async function renderLongList() {
     const { services, personId } = await createServicesWithPerson();
     const sundayDates = Array.from({ length: SUNDAY_REMINDER_COUNT }, () => "2027-01-10");
-    await addRemindersOnDates(services, personId, [...sundayDates, "2027-01-12"]);
+    const tuesdayDates = Array.from({ length: FIRST_PAGE_SIZE }, () => "2027-01-12");
+    await addRemindersOnDates(services, personId, [...sundayDates, ...tuesdayDates]);
     await renderApp(services, { initialUrl: "/reminders" });
     await screen.findAllByText(/^Task/);
   }
@@ -160,12 +164,13 @@ describe("more reminders than one page", () => {
 
   test("the week strip scrolls to a day that is beyond the loaded pages", async () => {
     await renderLongList();
-    
 
-    await user.press(screen.getByLabelText(/12 January, 1 reminder/));
+    await user.press(screen.getByLabelText(/^Tuesday, 12 January/));
     await advanceTimers(1000);
 
-    expect(await screen.findByText(`Task ${SUNDAY_REMINDER_COUNT}`)).toBeOnTheScreen();
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(
+      expect.objectContaining({ y: SUNDAY_REMINDER_COUNT * ROW_HEIGHT }),
+    );
   });
 });
 

@@ -33,11 +33,11 @@ interface UnassignedNotesSheetProps {
 
 function UnassignedNotesSheet({ notes, onOpenNoteSheet, onClose }: UnassignedNotesSheetProps): ReactElement {
   const formatter = useDateFormatter();
-  
-function openNoteSheet(sheet: OpenNoteSheet): void {
-onClose();
-onOpenNoteSheet(sheet);
-}
+
+  function openNoteSheet(sheet: OpenNoteSheet): void {
+    onClose();
+    onOpenNoteSheet(sheet);
+  }
 
   return (
     <Sheet title={formatTitle(notes)} onClose={onClose}>
@@ -74,7 +74,7 @@ onOpenNoteSheet(sheet);
 
 function UnassignedNotesBanner({ notes }: { notes: Note[] }): ReactElement {
   const [isListOpen, setIsListOpen] = useState(false);
-const [noteSheet, setNoteSheet] = useState<OpenNoteSheet | null>(null);
+  const [noteSheet, setNoteSheet] = useState<OpenNoteSheet | null>(null);
   return (
     <>
       <Banner
@@ -87,8 +87,14 @@ const [noteSheet, setNoteSheet] = useState<OpenNoteSheet | null>(null);
           onPress: () => setIsListOpen(true),
         }}
       />
-      {isListOpen && <UnassignedNotesSheet notes={notes} onOpenNoteSheet={setNoteSheet} onClose={() => setIsListOpen(false)} />}
-{noteSheet && <NoteSheets sheet={noteSheet} owner={null} onChange={setNoteSheet} />}
+      {isListOpen && (
+        <UnassignedNotesSheet
+          notes={notes}
+          onOpenNoteSheet={setNoteSheet}
+          onClose={() => setIsListOpen(false)}
+        />
+      )}
+      {noteSheet && <NoteSheets sheet={noteSheet} owner={null} onChange={setNoteSheet} />}
     </>
   );
 }
