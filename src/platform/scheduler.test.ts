@@ -163,6 +163,19 @@ test("a snoozed notification can be snoozed again when it fires the next day", (
   expect(listener).toHaveBeenCalledTimes(2);
 });
 
+test("every response that arrives between two subscriptions reaches the second, in order", () => {
+  const scheduler = createScheduler();
+  const unsubscribe = scheduler.subscribeToResponses(jest.fn());
+  unsubscribe();
+  emitResponse(createResponse("done"));
+  emitResponse(createResponse(TAP_ACTION));
+  const listener = jest.fn();
+
+  scheduler.subscribeToResponses(listener);
+
+  expect(listener.mock.calls).toMatchObject([[{ action: "done" }], [{ action: "open" }]]);
+});
+
 test("an action dismisses its notification", () => {
   subscribeToResponses();
 

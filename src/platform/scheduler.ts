@@ -1,11 +1,9 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
-import { z } from "zod";
 
-import type { NotificationResponse, ScheduledNotification, Scheduler } from "@/services/interfaces/scheduler";
-import type { Unsubscribe } from "@/services/interfaces/subscription";
+import type { ScheduledNotification, Scheduler } from "@/services/interfaces/scheduler";
 
-import { logger } from "./logger";
+import { createResponseQueue } from "./notificationResponses";
 import { createPermission } from "./permission";
 
 const CHANNEL_ID = "reminders";
@@ -23,8 +21,6 @@ const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldPlaySound: true,
   shouldSetBadge: false,
 };
-
-const payloadSchema = z.object({ reminderId: z.string(), personId: z.string(), occurrenceDate: z.string() });
 
 async function registerChannelAndActions(): Promise<void> {
   if (Platform.OS === "android") {
@@ -46,18 +42,7 @@ function toNativeRequest(notification: ScheduledNotification): Notifications.Not
   };
 }
 
-function parseResponse({
-  actionIdentifier,
-  notification,
-}: Notifications.NotificationResponse): NotificationResponse {
-  return {
-    action: actionIdentifier === "done" || actionIdentifier === "snooze" ? actionIdentifier : "open",
-    payload: payloadSchema.parse(notification.request.content.data),
-  };
-}
-
 export function createScheduler(): Scheduler {
-  const deliveredResponseKeys = new Set<string>();
   let isRegistered = false;
 
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
@@ -73,34 +58,6 @@ export function createScheduler(): Scheduler {
     return Notifications.requestPermissionsAsync();
   }
 
-  async function deliverResponse(
-    response: Notifications.NotificationResponse,
-    listener: (response: NotificationResponse) => void,
-  ): Promise<void> {
-    const { request, date } = response.notification;
-    Notifications.clearLastNotificationResponse();
-
-    // The response that launched the app can arrive both as the last response and as an event.
-    const key = `${request.identifier}/${date}/${response.actionIdentifier}`;
-    if (deliveredResponseKeys.has(key)) return;
-    deliveredResponseKeys.add(key);
-
-    listener(parseResponse(response));
-    // Android keeps a notification on screen after one of its actions is pressed.
-    await Notifications.dismissNotificationAsync(request.identifier);
-  }
-
-  function subscribeToResponses(listener: (response: NotificationResponse) => void): Unsubscribe {
-    function handleResponse(response: Notifications.NotificationResponse): void {
-      deliverResponse(response, listener).catch((error) => logger.logError("deliverResponse", error));
-    }
-
-    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-    const launchResponse = Notifications.getLastNotificationResponse();
-    if (launchResponse) handleResponse(launchResponse);
-    return () => subscription.remove();
-  }
-
   return {
     permission: createPermission(Notifications.getPermissionsAsync, requestPermission),
     async listScheduledIds() {
@@ -113,6 +70,6 @@ export function createScheduler(): Scheduler {
     },
     cancel: Notifications.cancelScheduledNotificationAsync,
     dismissDelivered: Notifications.dismissAllNotificationsAsync,
-    subscribeToResponses,
+    subscribeToResponses: createResponseQueue().subscribe,
   };
 }

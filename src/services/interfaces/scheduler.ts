@@ -31,6 +31,6 @@ export interface Scheduler {
   cancel(id: string): Promise<void>;
   /** Removes the notifications that were already delivered from the notification centre. */
   dismissDelivered(): Promise<void>;
-  /** Calls `listener` once per response, including the response that launched the app. */
+  /** Calls `listener` once per response, including those that arrived while nothing was subscribed. */
   subscribeToResponses(listener: (response: NotificationResponse) => void): Unsubscribe;
 }
