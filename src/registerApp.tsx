@@ -4,8 +4,9 @@ import type { ComponentType, ReactElement } from "react";
 
 import { AppRoot } from "@/components/root/AppRoot";
 import type { DateTimePickerProps } from "@/components/ui/dateTimePicker";
+import { createServicesStarter } from "@/services/createServicesStarter";
 import type { Adapters } from "@/services/interfaces/adapters";
-import { type Services, startServices } from "@/services/startServices";
+import type { Services } from "@/services/startServices";
 
 const routes = require.context("./app", true, /\.tsx$/);
 
@@ -15,9 +16,10 @@ export function registerApp(
   DateTimePicker: ComponentType<DateTimePickerProps>,
 ): Promise<Services> {
   const adapters = createAdapters();
+  const startServices = createServicesStarter(adapters);
   return new Promise((resolve) => {
     async function startAndResolve(): Promise<Services> {
-      const services = await startServices(adapters);
+      const services = await startServices();
       resolve(services);
       return services;
     }
