@@ -264,6 +264,18 @@ describe("transcription", () => {
 
     expect(services.transcriber.installedLocales).toEqual(["en-US"]);
   });
+
+  test("a download that is still running is shown as requested", async () => {
+    services.transcriber.installedLocales = [];
+    services.transcriber.downloadableLocales = ["en-US"];
+    services.transcriber.downloadModel = () => new Promise(() => {});
+    await renderApp(services);
+    await recordNote(services, FIRST_NOTE);
+
+    await pressButton("Download language");
+
+    expect(await screen.findByText("Download requested")).toBeOnTheScreen();
+  });
 });
 
 describe("typing", () => {

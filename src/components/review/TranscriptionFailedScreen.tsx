@@ -67,7 +67,7 @@ export function TranscriptionFailedScreen({ draft }: { draft: NoteDraft }): Reac
   const localeToDownload = isModelMissing ? languages.data?.suggestedDownload : null;
 
   function getFailureKind(): FailureKind {
-    if (download.isSuccess) return "modelRequested";
+    if (download.isPending || download.isSuccess) return "modelRequested";
     return localeToDownload ? "modelDownloadable" : reason;
   }
 

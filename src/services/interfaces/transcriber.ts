@@ -31,7 +31,10 @@ export interface Transcriber {
   listInstalledLocales(): Promise<string[]>;
   /** Returns the locales whose model `downloadModel` can install. Always empty on iOS. */
   listDownloadableLocales(): Promise<string[]>;
-  /** Starts the system's download, which reports no progress: call `listInstalledLocales` again later. */
+  /**
+   * Starts the system's download, which reports no progress: call `listInstalledLocales` again later.
+   * On Android 14 and later, the promise can stay pending for the whole download.
+   */
   downloadModel(locale: string): Promise<void>;
   /** Resolves with non-empty text, or rejects with a `TranscriptionError`. Concurrent calls are queued. */
   transcribe(request: TranscriptionRequest): Promise<string>;
