@@ -42,6 +42,12 @@ export function formatDayDistance(date: CalendarDate, today: CalendarDate): stri
   return ADJACENT_DAY_NAMES[dayCount] ?? (dayCount > 0 ? `in ${dayCount} days` : `${-dayCount} days ago`);
 }
 
+/** Replaces the Unicode extension of `locale`. On iOS, Hermes ignores the option `calendar: "gregory"`. */
+function toGregorianLocale(locale: string): string {
+  const [baseLocale] = locale.split("-u-");
+  return `${baseLocale}-u-ca-gregory`;
+}
+
 export function createDateFormatter(
   locale: string,
   uses24HourClock: boolean,
@@ -51,7 +57,7 @@ export function createDateFormatter(
   // value to UTC makes the printed day independent of the device's time zone.
   const getIntlFormatter = memoize(
     (style: DateStyle) =>
-      new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], calendar: "gregory", timeZone: "UTC" }),
+      new Intl.DateTimeFormat(toGregorianLocale(locale), { ...DATE_STYLES[style], timeZone: "UTC" }),
   );
 
   function formatParts(style: DateStyle, { year = LEAP_YEAR, month, day }: Birthday): string {
