@@ -65,6 +65,12 @@ test("the SQL connection returns every row, with timestamps intact", async () =>
   ]);
 });
 
+test("the SQL connection returns no row for a statement without a result", async () => {
+  const connection = await createAdapters().openSqlConnection();
+
+  expect(await connection.executeStatement("SELECT 1 WHERE FALSE", [])).toEqual([]);
+});
+
 test("the entry uses the on-device extractor", async () => {
   const { extractor } = createAdapters();
 
