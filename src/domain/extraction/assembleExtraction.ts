@@ -2,7 +2,6 @@ import { uniqBy } from "es-toolkit";
 import type { z } from "zod";
 
 import type { Extraction, SourceRange } from "./extraction";
-import type { Detail } from "./fields/detail";
 import {
   factTextSchema,
   groupNameSchema,
@@ -12,6 +11,7 @@ import {
   personNameSchema,
   reminderTitleSchema,
 } from "../inputSchemas";
+import type { Detail } from "./fields/detail";
 import type { Birthday } from "../people/birthday";
 
 export interface Details {

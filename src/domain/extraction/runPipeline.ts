@@ -48,13 +48,16 @@ function extractFields(
 ): Omit<Details, "name"> {
   const clauseCandidates = listClauseCandidates(note);
   const introduction = findIntroduction(note);
+  const birthday = extractBirthday(note, models.birthday, recordedOn);
+  const followUps = extractFollowUps(note, models, recordedOn);
+  const usedDates = new Set([birthday, ...followUps].flatMap((detail) => detail?.dateToken ?? []));
   const fields = {
     nickname: extractNickname(note),
-    birthday: extractBirthday(note, models.birthday, recordedOn),
+    birthday,
     howWeMet: extractHowWeMet(note, clauseCandidates, models.howWeMet),
     interests: extractInterests(note, models.interest),
-    followUps: extractFollowUps(note, models, recordedOn),
-    events: extractEvents(note, models, recordedOn),
+    followUps,
+    events: extractEvents(note, models, recordedOn, usedDates),
   };
   const details: (Detail<unknown> | null)[] = Object.values(fields).flat();
   const usedClauses = new Set(details.flatMap((detail) => detail?.clauses ?? []));

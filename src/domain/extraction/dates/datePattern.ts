@@ -2,9 +2,12 @@ import { readCardinal, readDuration, type Reading, readOrdinal, readYear } from 
 import { getToken, isPunctuation, type Token } from "../text/token";
 import {
   AMBIGUOUS_WEEKDAYS,
+  APPROXIMATE_COUNTS,
+  CARDINALS,
   DURATION_UNITS,
   MODIFIED_NOUNS,
   MONTHS,
+  ORDINALS,
   WEEKDAYS,
 } from "../vocabulary/dateWords";
 import { createWordSet } from "../vocabulary/wordSet";
@@ -53,6 +56,9 @@ function readListedWord(
 
 /** A cardinal that counts a unit is no day: "in March two years ago". */
 function readDay(tokens: readonly Token[], index: number): Reading | null {
+  const { term, word } = getToken(tokens, index);
+  const isDayRange = term === "0-0" || term === "0-0th";
+  if (isDayRange) return { value: parseInt(word, 10), end: index + 1 };
   const ordinal = readOrdinal(tokens, index);
   if (ordinal) return ordinal;
   const cardinal = readCardinal(tokens, index);
@@ -95,12 +101,54 @@ const SLOT_READERS: Record<string, ElementReader> = {
       ? { value: { position: -1 }, end: index + 1 }
       : toPart("position", readOrdinal(tokens, index), 5),
   DURATION: readDuration,
+  WEEKS: (tokens, index) => {
+    const duration = readDuration(tokens, index);
+    return duration &&
+      duration.value.dayCount > 0 &&
+      duration.value.dayCount % 7 === 0 &&
+      getToken(tokens, index - 1).word !== "for"
+      ? duration
+      : null;
+  },
   CLAUSE_END: (tokens, index) =>
     isPunctuation(getToken(tokens, index)) && getToken(tokens, index - 1).word !== "one"
       ? { value: {}, end: index }
       : null,
   PHRASE_END: (tokens, index) => (isPhraseEnd(tokens, index) ? { value: {}, end: index } : null),
 };
+
+const NUMBER_TERMS = [
+  ...CARDINALS.keys(),
+  ...ORDINALS.keys(),
+  "0",
+  "0st",
+  "0nd",
+  "0rd",
+  "0th",
+  "0-0",
+  "0-0th",
+];
+const COUNT_TERMS = [...NUMBER_TERMS, ...APPROXIMATE_COUNTS.keys(), "a"];
+const FIRST_TERMS_BY_SLOT: Record<string, string[]> = {
+  DAY: NUMBER_TERMS,
+  ORDINAL_DAY: NUMBER_TERMS,
+  YEAR: NUMBER_TERMS,
+  POSITION: [...NUMBER_TERMS, "last"],
+  MONTH: [...MONTHS.keys()],
+  WEEKDAY: [...WEEKDAYS.keys()],
+  DURATION: COUNT_TERMS,
+  WEEKS: COUNT_TERMS,
+};
+
+/** Lists each `Token.term` at which a match of the pattern `source` can start. */
+export function listFirstTerms(source: string): string[] {
+  const elements = source.split(" ").filter((element) => !element.startsWith("<"));
+  const requiredIndex = elements.findIndex((element) => !element.endsWith("?"));
+  const leadingElements = elements.slice(0, requiredIndex + 1).map((element) => element.replace("?", ""));
+  return [
+    ...new Set(leadingElements.flatMap((element) => FIRST_TERMS_BY_SLOT[element] ?? element.split("|"))),
+  ];
+}
 
 function createElementReader(element: string): ElementReader {
   const words = element.replace("<", "").split("|");
@@ -119,12 +167,10 @@ function createElementReader(element: string): ElementReader {
  * words ("of|in"). The suffix "?" makes it optional. The prefix "<" tests the previous word and consumes nothing.
  */
 export function compileDatePattern(source: string): DatePattern {
-  return source
-    .split(" ")
-    .map((element) => ({
-      read: createElementReader(element.replace("?", "")),
-      isOptional: element.endsWith("?"),
-    }));
+  return source.split(" ").map((element) => ({
+    read: createElementReader(element.replace("?", "")),
+    isOptional: element.endsWith("?"),
+  }));
 }
 
 /** When a slot occurs twice, as in a range of days, its first value is kept. */

@@ -11,7 +11,7 @@ import {
   setWeekday,
 } from "./dateArithmetic";
 import type { DateForm } from "./dateMention";
-import { compileDatePattern, type DateParts, type DatePattern } from "./datePattern";
+import { compileDatePattern, type DateParts, type DatePattern, listFirstTerms } from "./datePattern";
 import {
   addCalendarDays,
   addCalendarMonths,
@@ -30,6 +30,7 @@ type DateResolver = (context: DateContext) => CalendarDate | null;
 export interface DateRule {
   form: DateForm;
   pattern: DatePattern;
+  firstTerms: string[];
   resolve: DateResolver;
 }
 
@@ -39,7 +40,12 @@ const FRIDAY = 5;
 const SATURDAY = 6;
 
 function defineRules(form: DateForm, patterns: string[], resolve: DateResolver): DateRule[] {
-  return patterns.map((pattern) => ({ form, pattern: compileDatePattern(pattern), resolve }));
+  return patterns.map((pattern) => ({
+    form,
+    pattern: compileDatePattern(pattern),
+    firstTerms: listFirstTerms(pattern),
+    resolve,
+  }));
 }
 
 function resolveCalendarDate({ today, year, month, day, direction }: DateContext): CalendarDate | null {
@@ -120,6 +126,7 @@ const CALENDAR_RULES = [
 ];
 
 const RELATIVE_DAY_RULES = [
+  ...defineRules("offset", ["in half a year"], ({ today }) => addCalendarMonths(today, 6)),
   ...defineRules(
     "today",
     [
@@ -139,22 +146,30 @@ const RELATIVE_DAY_RULES = [
     [
       "in|within|after about|around|like|exactly|just|roughly? DURATION 's? time?",
       "in? DURATION from now|today",
-      "DURATION today",
+      "DURATION later|hence",
+      "WEEKS today",
     ],
     (context) => addDuration(context.today, context),
   ),
-  ...defineRules("offset", ["DURATION from? tomorrow"], (context) =>
+  ...defineRules("offset", ["WEEKS tomorrow", "DURATION from|after tomorrow"], (context) =>
     addDuration(addCalendarDays(context.today, 1), context),
   ),
   ...defineRules("offset", ["DURATION ago|back"], (context) => addDuration(context.today, context, -1)),
 ];
 
 const WEEKDAY_RULES = [
+  ...defineRules("weekday", ["WEEKDAY in WEEKS"], ({ today, weekday, dayCount }) =>
+    setWeekday(today, weekday, dayCount / 7),
+  ),
+  ...defineRules("calendar", ["the? POSITION WEEKDAY of the|this month"], ({ today, weekday, position }) => {
+    const date = findWeekdayOfMonth(setDayOfMonth(today, 1), weekday, position);
+    return date >= today ? date : findWeekdayOfMonth(getNextMonthStart(today), weekday, position);
+  }),
   ...defineRules(
     "weekday",
     [
       "this? WEEKDAY",
-      "this|the coming WEEKDAY",
+      "this|the coming|upcoming WEEKDAY",
       "<on|by coming WEEKDAY",
       "WEEKDAY of? this week",
       "this week on? WEEKDAY",
@@ -163,13 +178,18 @@ const WEEKDAY_RULES = [
   ),
   ...defineRules(
     "weekday",
-    ["the|this? next WEEKDAY", "WEEKDAY of? next week", "next week 's|,? on? WEEKDAY"],
+    [
+      "the|this? next WEEKDAY",
+      "WEEKDAY of|,? next week",
+      "the following WEEKDAY",
+      "next week 's|,? on? WEEKDAY",
+    ],
     ({ today, weekday }) => setWeekday(today, weekday, 1),
   ),
   ...defineRules("weekday", ["the? WEEKDAY after next", "WEEKDAY week"], ({ today, weekday }) =>
     addCalendarDays(findWeekday(today, weekday, 1), 7),
   ),
-  ...defineRules("weekday", ["in? DURATION on|from this? WEEKDAY"], (context) =>
+  ...defineRules("weekday", ["in? WEEKS on|from this? WEEKDAY"], (context) =>
     addDuration(findWeekday(context.today, context.weekday, 1), context),
   ),
   ...defineRules("weekday", ["this? last|past WEEKDAY"], ({ today, weekday }) =>
@@ -204,6 +224,7 @@ const WEEK_RULES = [
 ];
 
 const MONTH_RULES = [
+  ...defineRules("period", ["the? end of the|this? year"], ({ today }) => findAnnualDate(today, 12, 31, 1)),
   ...defineRules(
     "month",
     [
@@ -230,12 +251,25 @@ const MONTH_RULES = [
   ...defineRules("period", ["the? mid|middle of? MONTH", "the? mid|middle of? next month"], (context) =>
     resolvePartOfMonth(context, 15),
   ),
-  ...defineRules("period", ["the? end of? MONTH", "late in? MONTH", "the? end of next month"], (context) =>
-    resolvePartOfMonth(context, 31),
+  ...defineRules(
+    "period",
+    [
+      "the? end of? MONTH",
+      "the? last day of MONTH",
+      "late in? MONTH",
+      "the? end of next month",
+      "the? last day of next month",
+    ],
+    (context) => resolvePartOfMonth(context, 31),
   ),
   ...defineRules(
     "period",
-    ["the? end of the|this? month", "the|this? month end", "later? this month"],
+    [
+      "the? end of the|this? month",
+      "the|this? month end",
+      "the? last day of the|this month",
+      "later? this month",
+    ],
     ({ today }) => setDayOfMonth(today, 31),
   ),
   ...defineRules(
@@ -258,3 +292,10 @@ export const DATE_RULES = [
   ...WEEK_RULES,
   ...MONTH_RULES,
 ];
+
+/** A bare number is a day only where it corrects a date. */
+export const CORRECTED_DAY_RULES = defineRules(
+  "dayOfMonth",
+  ["the? DAY PHRASE_END"],
+  ({ today, day, direction }) => findDayOfMonth(today, day, direction),
+);

@@ -1,12 +1,13 @@
 import type { DateMention } from "./dateMention";
 import { type DateParts, matchDatePattern } from "./datePattern";
-import { DATE_RULES, type DateRule } from "./dateRules";
+import { CORRECTED_DAY_RULES, DATE_RULES, type DateRule } from "./dateRules";
 import { parseWrittenDate } from "./parseWrittenDate";
 import type { Reading } from "./readNumbers";
 import type { CalendarDate } from "../../dates/calendarDate";
 import type { ExtractionInput } from "../extraction";
 import { DATE_WORD, getToken, isPunctuation, mergeTokens, type Token } from "../text/token";
 import { DATE_KEYWORDS, DURATION_UNITS, MONTHS, ORDINALS, WEEKDAYS } from "../vocabulary/dateWords";
+import { CORRECTION_FILLERS, CORRECTION_MARKERS } from "../vocabulary/grammarWords";
 
 const KEYWORD_TERMS = new Set([
   ...DATE_KEYWORDS,
@@ -20,15 +21,27 @@ const KEYWORD_TERMS = new Set([
   "0rd",
   "0th",
 ]);
+const MAX_CORRECTION_LENGTH = 8;
 const KEYWORD_WINDOW = 5;
 const WRITTEN_DATE_TERMS = new Set(["0/0", "0/0/0", "0-0-0", "0.0.0"]);
+
+const RULES_BY_FIRST_TERM = new Map<string, DateRule[]>();
+for (const rule of DATE_RULES) {
+  for (const term of rule.firstTerms)
+    RULES_BY_FIRST_TERM.set(term, [...(RULES_BY_FIRST_TERM.get(term) ?? []), rule]);
+}
 
 /** The value is null for a phrase that names no real day, such as "31 February". */
 type DateReading = Reading<DateMention | null>;
 
-function readSpokenDate(tokens: readonly Token[], start: number, today: CalendarDate): DateReading | null {
+function readSpokenDate(
+  tokens: readonly Token[],
+  start: number,
+  today: CalendarDate,
+  rules = RULES_BY_FIRST_TERM.get(getToken(tokens, start).term) ?? [],
+): DateReading | null {
   let longest: (Reading<DateParts> & { rule: DateRule }) | null = null;
-  for (const rule of DATE_RULES) {
+  for (const rule of rules) {
     const match = matchDatePattern(rule.pattern, tokens, start);
     if (match && match.end > (longest?.end ?? start)) longest = { ...match, rule };
   }
@@ -73,12 +86,30 @@ function readDate(tokens: readonly Token[], index: number, input: ExtractionInpu
   return reading && !isNumberBeforeDate(tokens, index, reading, input.recordedOn) ? reading : null;
 }
 
+/** True after "May 14th, sorry,". */
+function endsInDateCorrection(markedTokens: readonly Token[]): boolean {
+  let hasMarker = false;
+  for (let index = markedTokens.length - 1; index >= markedTokens.length - MAX_CORRECTION_LENGTH; index--) {
+    const { word, date } = getToken(markedTokens, index);
+    if (date) return hasMarker;
+    if (CORRECTION_MARKERS.has(word)) hasMarker = true;
+    else if (!CORRECTION_FILLERS.has(word)) return false;
+  }
+  return false;
+}
+
+function readCorrectedDay(tokens: readonly Token[], index: number, today: CalendarDate): DateReading | null {
+  return readSpokenDate(tokens, index, today, CORRECTED_DAY_RULES);
+}
+
 /** Replaces each date phrase with one token that holds its resolved date. */
 export function markDates(tokens: readonly Token[], input: ExtractionInput): Token[] {
   const markedTokens: Token[] = [];
   let index = 0;
   while (index < tokens.length) {
-    const reading = readDate(tokens, index, input);
+    const reading =
+      readDate(tokens, index, input) ??
+      (endsInDateCorrection(markedTokens) ? readCorrectedDay(tokens, index, input.recordedOn) : null);
     const phrase = tokens.slice(index, reading?.end ?? index + 1);
     if (reading?.value) markedTokens.push({ ...mergeTokens(phrase, DATE_WORD), date: reading.value });
     else markedTokens.push(...phrase);

@@ -7,6 +7,7 @@ import { CORRECTION_FILLERS, CORRECTION_MARKERS } from "../vocabulary/grammarWor
 import { createWordSet } from "../vocabulary/wordSet";
 
 const MAX_GAP_LENGTH = 10;
+const APOLOGIES = ["sorry", "wait", "pardon", "wrong"];
 const REJECTIONS = ["not", "not on", "not in", "instead of", "and not", "rather than"];
 const APPOSITION_WORDS = createWordSet(`, on so that 's is which well say like maybe probably yes yeah`);
 const MAX_DAYS_APART = { month: 31, other: 7 };
@@ -24,7 +25,10 @@ function applyCorrection(mistake: DateMention, correction: DateMention): DateMen
   };
 }
 
+/** After an apology such as "no, sorry", an explanation may come before the right date. */
 function isCorrection(gapWords: string[]): boolean {
+  const openingWords = gapWords.filter((word) => word !== "," && word !== "or" && word !== "no");
+  if (APOLOGIES.includes(openingWords[0] ?? "") && !gapWords.includes(".")) return true;
   return (
     gapWords.some((word) => CORRECTION_MARKERS.has(word)) &&
     gapWords.every((word) => CORRECTION_MARKERS.has(word) || CORRECTION_FILLERS.has(word) || MONTHS.has(word))

@@ -59,7 +59,9 @@ export function readYear(tokens: readonly Token[], index: number): Reading | nul
   return rest && { value: first.value * 100 + rest.value, end: rest.end };
 }
 
-const MAX_DURATION_COUNT = 400;
+/** "In twenty years" describes a span of life, not a date. */
+const MAX_DURATION_DAYS = 5 * 365;
+const DAYS_PER_MONTH = 30;
 
 /** Reads "three", "a", "a couple of" or "a few". */
 function readCount(tokens: readonly Token[], index: number): Reading | null {
@@ -70,12 +72,19 @@ function readCount(tokens: readonly Token[], index: number): Reading | null {
   return hasArticle ? { value: 1, end: countIndex } : readCardinal(tokens, index);
 }
 
+/** Reads "three days" or "a week and a half". */
 export function readDuration(tokens: readonly Token[], index: number): Reading<Duration> | null {
   const count = readCount(tokens, index);
   const unit = count && DURATION_UNITS.get(getToken(tokens, count.end).word);
-  if (!unit || count.value > MAX_DURATION_COUNT) return null;
-  return {
-    value: { dayCount: unit.dayCount * count.value, monthCount: unit.monthCount * count.value },
-    end: count.end + 1,
-  };
+  if (!unit) return null;
+  const hasHalf = ["and", "a", "half"].every(
+    (word, offset) => getToken(tokens, count.end + 1 + offset).word === word,
+  );
+  const amount = count.value + (hasHalf ? 0.5 : 0);
+  const monthCount = Math.floor(unit.monthCount * amount);
+  const dayCount = Math.floor(
+    unit.dayCount * amount + (unit.monthCount * amount - monthCount) * DAYS_PER_MONTH,
+  );
+  if (dayCount + monthCount * DAYS_PER_MONTH > MAX_DURATION_DAYS) return null;
+  return { value: { dayCount, monthCount }, end: count.end + (hasHalf ? 4 : 1) };
 }

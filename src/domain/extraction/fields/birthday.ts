@@ -7,11 +7,11 @@ import { describeClasses } from "../model/clauseFeatures";
 import { describeContext, describeTagPairs, getSizeBand } from "../model/contextFeatures";
 import { type Candidate, type Features, type LinearModel, selectBestCandidate } from "../model/linearModel";
 import type { Note } from "../text/splitClauses";
-import { getToken, type Token } from "../text/token";
+import { getToken, NAME_WORD, type Token } from "../text/token";
 import { DURATION_UNITS } from "../vocabulary/dateWords";
 import { createWordSet } from "../vocabulary/wordSet";
 
-export interface BirthdayCandidate extends Candidate, LocatedDate {
+interface BirthdayCandidate extends Candidate, LocatedDate {
   /** The reading of `date` that fits the clause's tense. */
   occurrence: CalendarDate;
   cueIndex: number;
@@ -19,6 +19,9 @@ export interface BirthdayCandidate extends Candidate, LocatedDate {
 
 const AGE_VERBS = createWordSet(`turn turns turning turned be hits hitting makes becomes completes`);
 const PAST_TENSE_WORDS = createWordSet(`was turned had missed celebrated`);
+const NEWBORN_WORDS = createWordSet(
+  `baby grandbaby newborn pregnant expected expecting boy girl son daughter twins gave give gives giving`,
+);
 const LOOKBACK_LENGTH = 24;
 const LOOKAHEAD_LENGTH = 9;
 /** A wrong birthday is worse than none. */
@@ -29,7 +32,7 @@ function readAge(tokens: readonly Token[], index: number): number | null {
   const previous = getToken(tokens, index - 1);
   const ordinal = previous.term === "her" || previous.word === "'s" ? readOrdinal(tokens, index) : null;
   const cardinal =
-    AGE_VERBS.has(previous.word) || ["is", "'s", "was"].includes(previous.word)
+    AGE_VERBS.has(previous.word) || ["is", "'s", "was", "have"].includes(previous.word)
       ? readCardinal(tokens, index)
       : null;
   const reading = ordinal ?? cardinal;
@@ -43,6 +46,19 @@ function readAge(tokens: readonly Token[], index: number): number | null {
 function isCue(tokens: readonly Token[], index: number): boolean {
   const token = getToken(tokens, index);
   return token.wordClass === "BIRTHDAY" || readAge(tokens, index) !== null;
+}
+
+/** True at "birthday" in "my birthday", "her son's birthday" and "the birthday of Tom". */
+function isSomeoneElses(tokens: readonly Token[], index: number): boolean {
+  if (getToken(tokens, index).wordClass !== "BIRTHDAY") return false;
+  const previous = getToken(tokens, index - 1);
+  const hasOwnerBefore =
+    previous.word === "my" || (previous.word === "'s" && getToken(tokens, index - 2).isContent);
+  const hasOwnerAfter =
+    getToken(tokens, index + 1).word === "of" &&
+    getToken(tokens, index + 2).word !== NAME_WORD &&
+    !getToken(tokens, index + 2).date;
+  return hasOwnerBefore || hasOwnerAfter;
 }
 
 /** Returns the nearest index around `center` that satisfies `isMatch`, or -1. */
@@ -69,6 +85,7 @@ function describeBirthday(note: Note, { date, tokenIndex, clause }: LocatedDate,
       `previousSubject=${note.clauses[clause.index - 1]?.subject} ${getToken(clause.tokens, 0).tag}`,
       `cue=${cue} ${side} ${sharesClause}`,
       `sharesClause=${sharesClause}`,
+      `nearBaby=${cue} ${tokens.slice(Math.max(cueIndex - LOOKAHEAD_LENGTH, 0), cueIndex + 4).some(({ word }) => NEWBORN_WORDS.has(word))}`,
       `cueLeft=${cue} ${getToken(tokens, cueIndex - 1).term}`,
       `cueLeft=${getToken(tokens, cueIndex - 2).tag} ${getToken(tokens, cueIndex - 1).tag}`,
       `cueRight=${cue} ${getToken(tokens, cueIndex + 1).tag}`,
@@ -90,6 +107,8 @@ export function listBirthdayCandidates(note: Note): BirthdayCandidate[] {
     if (date.form === "month" || date.form === "period" || date.isAmbiguous) return [];
     const cueIndex = findNearestIndex(tokenIndex, (index) => isCue(note.tokens, index));
     if (cueIndex === -1) return [];
+    if (cueIndex >= clause.start && cueIndex < clause.end && isSomeoneElses(note.tokens, cueIndex)) return [];
+    if (note.subjects[tokenIndex] === "thirdParty" && note.subjects[cueIndex] === "thirdParty") return [];
     const occurrence = clause.tokens.some(({ word }) => PAST_TENSE_WORDS.has(word))
       ? date.pastDate
       : date.futureDate;
@@ -115,18 +134,36 @@ function findAgeAtBirthday(
   return readAge(tokens, ageIndex);
 }
 
+/** Reads a year that was spoken apart from the day: "born in 1991", or "May 3rd, seventy-nine". */
+function findSeparateYear({ tokens }: Note, { tokenIndex }: BirthdayCandidate): number | undefined {
+  const shortYear = readCardinal(
+    tokens,
+    tokenIndex + (getToken(tokens, tokenIndex + 1).word === "," ? 2 : 1),
+  );
+  const saysBorn =
+    findNearestIndex(tokenIndex, (index) => ["born", "birth"].includes(getToken(tokens, index).word)) !== -1;
+  if (!saysBorn) return undefined;
+  if (
+    shortYear &&
+    shortYear.value > 31 &&
+    shortYear.value < 100 &&
+    !getToken(tokens, shortYear.end).isContent
+  )
+    return 1900 + shortYear.value;
+  const yearIndex = findNearestIndex(tokenIndex, (index) => {
+    const followsCue =
+      getToken(tokens, index - 1).word === "," ||
+      [1, 2].some((offset) => getToken(tokens, index - offset).word === "born");
+    return followsCue && readYear(tokens, index) !== null;
+  });
+  return readYear(tokens, yearIndex)?.value;
+}
+
 function findBirthYear(note: Note, candidate: BirthdayCandidate): number | undefined {
   const { year } = getDateParts(candidate.occurrence);
   if (candidate.date.hasYear) return year;
-  const yearIndex = findNearestIndex(
-    candidate.tokenIndex,
-    (index) =>
-      [1, 2].some((offset) => getToken(note.tokens, index - offset).word === "born") &&
-      readYear(note.tokens, index) !== null,
-  );
-  if (yearIndex !== -1) return readYear(note.tokens, yearIndex)?.value;
   const age = findAgeAtBirthday(note, candidate);
-  return age === null ? undefined : year - age;
+  return findSeparateYear(note, candidate) ?? (age === null ? undefined : year - age);
 }
 
 export function extractBirthday(
@@ -146,5 +183,6 @@ export function extractBirthday(
     value: hasValidYear ? { day, month, year } : { day, month },
     source: [getToken(note.tokens, candidate.tokenIndex)],
     clauses: [candidate.clause, ...cueClauses],
+    dateToken: note.tokens[candidate.tokenIndex],
   };
 }

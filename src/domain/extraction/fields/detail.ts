@@ -9,6 +9,8 @@ export interface Detail<Value> {
   source: readonly Token[];
   /** The clauses that the value accounts for, so that they are not repeated as facts. */
   clauses: readonly Clause[];
+  /** The date that the value uses, so that no event uses it too. */
+  dateToken?: Token;
 }
 
 export interface LocatedDate {

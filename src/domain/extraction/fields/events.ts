@@ -1,3 +1,5 @@
+import { uniqBy } from "es-toolkit";
+
 import { type Detail, listDates, type LocatedDate } from "./detail";
 import type { CalendarDate } from "../../dates/calendarDate";
 import type { Extraction } from "../extraction";
@@ -19,6 +21,7 @@ import {
 } from "../model/linearModel";
 import type { Clause, Note } from "../text/splitClauses";
 import { getToken, isVerb, skipTokens, type Token } from "../text/token";
+import { EVENT_TITLES } from "../vocabulary/chipWords";
 import { NEGATIONS } from "../vocabulary/grammarWords";
 import { formatChip, removeDate, removeDiscourseWords, removePersonSubject } from "../wording/trimTokens";
 
@@ -56,6 +59,7 @@ function describeEventDate(note: Note, { date, tokenIndex, clause }: LocatedDate
     indicators: [
       "bias",
       `form=${date.form}`,
+      `dateEnd=${getToken(note.tokens, tokenIndex).text.slice(-4).toLowerCase().replace(/\d/g, "0")}`,
       `subject=${subject}`,
       `tense=${tense}`,
       `tense=${tense} ${subject}`,
@@ -93,6 +97,7 @@ export function listTitleCandidates(note: Note, dateClause: Clause): (Candidate 
       const offset = clause.index - dateClause.index;
       const indicators = [
         `offset=${offset}`,
+        `hasNoun=${clause.tokens.some(({ partOfSpeech, isContent }) => isContent && (partOfSpeech === "NOUN" || partOfSpeech === "PROPN"))}`,
         `offset=${offset} ${dateClauseContentCount}`,
         `subject=${clause.subject}`,
         `sameSentence=${clause.sentenceIndex === dateClause.sentenceIndex}`,
@@ -127,20 +132,39 @@ export function describeEventKind(titleClause: Clause, dateClause: Clause): Feat
 function removeEventLead(clauseTokens: readonly Token[]): readonly Token[] {
   const tokens = removePersonSubject(removeDiscourseWords(clauseTokens));
   const start = skipTokens(tokens, 0, ({ word }) => ["has", "have", "will", "be"].includes(word));
-  return tokens.slice(skipTokens(tokens, start, ({ term }) => ["her", "their", "the", "a"].includes(term)));
+  return tokens.slice(
+    skipTokens(
+      tokens,
+      start,
+      ({ term, text }) => ["her", "their", "the", "a"].includes(term) && text !== "A",
+    ),
+  );
 }
 
-function createEvent(note: Note, { date, tokenIndex, clause }: LocatedDate, models: Models): Detail<Event> {
+function createEvent(note: Note, { date, clause }: LocatedDate, models: Models): Detail<Event> {
   const titleClause =
     selectBestCandidate(models.eventClause, listTitleCandidates(note, clause), -Infinity)?.clause ?? clause;
   const kind = computeScore(models.trip, describeEventKind(titleClause, clause)) > 0 ? "trip" : "milestone";
   const source = removeEventLead(titleClause.tokens);
-  const text = formatChip(removeDate(source, getToken(note.tokens, tokenIndex)), MAX_WORD_COUNT);
+  const dateTokens = titleClause.tokens.filter((token) => token.date).reverse();
+  const title = formatChip(
+    removeEventLead(dateTokens.reduce(removeDate, titleClause.tokens)),
+    MAX_WORD_COUNT,
+  );
+  const text = EVENT_TITLES.get(title) ?? title;
   return { value: { kind, text, date: date.futureDate }, source, clauses: [titleClause, clause] };
 }
 
-export function extractEvents(note: Note, models: Models, recordedOn: CalendarDate): Detail<Event>[] {
-  return listEventCandidates(note, recordedOn)
+/** A date among `usedTokens` already belongs to the birthday or to a follow-up. */
+export function extractEvents(
+  note: Note,
+  models: Models,
+  recordedOn: CalendarDate,
+  usedTokens: ReadonlySet<Token>,
+): Detail<Event>[] {
+  const events = listEventCandidates(note, recordedOn)
+    .filter(({ tokenIndex }) => !usedTokens.has(getToken(note.tokens, tokenIndex)))
     .filter(({ features }) => computeScore(models.event, features) > MIN_SCORE)
     .map((candidate) => createEvent(note, candidate, models));
+  return uniqBy(events, ({ value }) => `${value.kind} ${value.date}`);
 }

@@ -3,14 +3,15 @@ import type { Introduction } from "./introduction";
 import type { ClauseCandidate } from "../model/clauseFeatures";
 import { computeScore, type LinearModel } from "../model/linearModel";
 import type { Clause, Note } from "../text/splitClauses";
-import { getToken, type Token } from "../text/token";
-import { DEPENDENT_OPENERS } from "../vocabulary/chipWords";
+import { getToken, NAME_WORD, type Token } from "../text/token";
+import { DEPENDENT_OPENERS, FRAGMENT_OPENERS } from "../vocabulary/chipWords";
 import { POSSESSIVES } from "../vocabulary/grammarWords";
 import { formatChip, removeDiscourseWords, removePersonSubject } from "../wording/trimTokens";
 
 const MAX_WORD_COUNT = 38;
 /** Low, because a doubtful clause is better kept than lost. */
 const MIN_SCORE = -1.6;
+const MIN_STATEMENT_SCORE = -3;
 
 /** Whether `clause` would be unclear, or seem to be about the person, without `previous`. */
 function isDependent(note: Note, clause: Clause, previous: Clause): boolean {
@@ -21,8 +22,30 @@ function isDependent(note: Note, clause: Clause, previous: Clause): boolean {
   return (
     continuesThirdParty ||
     DEPENDENT_OPENERS.has(word) ||
+    FRAGMENT_OPENERS.has(word) ||
     getToken(note.tokens, clause.start - 1).word === "because"
   );
+}
+
+function isAboutSpeakerOnly({ tokens }: Clause): boolean {
+  return getToken(tokens, 0).word === "i" && !tokens.some(({ term }) => term === "she" || term === "her");
+}
+
+/** A birthday that was too doubtful to propose is kept as text. */
+function isRejectedBirthday({ tokens, subject }: Clause): boolean {
+  return (
+    subject !== "speaker" &&
+    tokens.some(({ date }) => date) &&
+    tokens.some(({ wordClass }) => wordClass === "BIRTHDAY")
+  );
+}
+
+/** A full statement about the person is rarely small talk. */
+function getMinScore({ tokens }: Clause): number {
+  const isStatement =
+    ["she", "her", NAME_WORD].includes(getToken(tokens, 0).term) &&
+    tokens.filter(({ isContent }) => isContent).length >= 3;
+  return isStatement ? MIN_STATEMENT_SCORE : MIN_SCORE;
 }
 
 function groupClauses(note: Note, clauses: readonly Clause[]): Clause[][] {
@@ -48,10 +71,13 @@ function createClauseFact(note: Note, clauses: readonly Clause[]): Detail<string
 }
 
 /** Of "Lunch with my cousin Jo from Leeds", only the role and the origin are worth keeping. */
-function listIntroductionFacts({ clause, role, remainder }: Introduction, isUsed: boolean): Detail<string>[] {
+function listIntroductionFacts(
+  { clauses, role, remainder }: Introduction,
+  isUsed: boolean,
+): Detail<string>[] {
   const origin =
     !isUsed && getToken(remainder, 0).word === "from" ? remainder.filter(({ date }) => !date) : [];
-  return [role, origin].map((tokens) => createFact(tokens, [clause]));
+  return [role, origin].map((tokens) => createFact(tokens, clauses));
 }
 
 interface FactSources {
@@ -65,16 +91,19 @@ export function extractFacts(
   { note, introduction, unusedClauses }: FactSources,
   model: LinearModel,
 ): Detail<string>[] {
-  const isIntroductionUsed = !unusedClauses.some(({ clause }) => clause === introduction?.clause);
+  const isIntroductionUsed = !unusedClauses.some(({ clause }) => clause === introduction?.clauses.at(-1));
   const factClauses = unusedClauses
+    .filter(({ clause }) => !introduction?.clauses.includes(clause) || introduction.isNameSubject)
+    .filter(({ clause }) => !isAboutSpeakerOnly(clause))
     .filter(
-      ({ clause }) =>
-        clause !== introduction?.clause || (introduction.isNameSubject && introduction.remainder.length > 0),
+      ({ clause, features }) =>
+        computeScore(model, features) > getMinScore(clause) || isRejectedBirthday(clause),
     )
-    .filter(({ features }) => computeScore(model, features) > MIN_SCORE)
     .map(({ clause }) => clause);
   return [
     ...(introduction ? listIntroductionFacts(introduction, isIntroductionUsed) : []),
-    ...groupClauses(note, factClauses).map((clauses) => createClauseFact(note, clauses)),
+    ...groupClauses(note, factClauses)
+      .filter(([clause]) => !FRAGMENT_OPENERS.has(clause?.tokens[0]?.word ?? ""))
+      .map((clauses) => createClauseFact(note, clauses)),
   ].filter(({ source }) => source.some(({ isContent }) => isContent));
 }

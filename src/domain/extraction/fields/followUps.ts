@@ -18,9 +18,9 @@ import {
   selectBestCandidate,
 } from "../model/linearModel";
 import type { Clause, Note } from "../text/splitClauses";
-import { getToken, isVerb, matchPhrase, NAME_WORD, type Token } from "../text/token";
-import { BACK_REFERENCE_PHRASES, INTENTION_VERBS } from "../vocabulary/chipWords";
-import { ADVERBS, AUXILIARIES } from "../vocabulary/grammarWords";
+import { getToken, isVerb, matchPhrase, matchPhraseBefore, NAME_WORD, type Token } from "../text/token";
+import { BACK_REFERENCE_PHRASES, COMMITMENT_PHRASES, INTENTION_VERBS } from "../vocabulary/chipWords";
+import { ADVERBS, AUXILIARIES, NEGATIONS } from "../vocabulary/grammarWords";
 import { findPronounObject, formatAction } from "../wording/formatAction";
 import { removeDate, removeDiscourseWords } from "../wording/trimTokens";
 
@@ -33,7 +33,7 @@ export interface Action extends Candidate {
 }
 
 /** An action with the later ones that only restate or complete it. */
-export interface Task {
+interface Task {
   action: Action;
   continuations: Action[];
 }
@@ -96,6 +96,8 @@ function describeAction(note: Note, clause: Clause, offset: number): Features {
       `subject=${subject} ${form} ${verb.tag}`,
       `lead=${leadTerms.join(" ")} ${form}`,
       `lastLead=${subject} ${leadTerms.at(-1)} ${form}`,
+      `isCommitment=${subject} ${form === "base" && matchPhraseBefore(lead, lead.length, COMMITMENT_PHRASES) > 0 && !lead.some(({ word }) => NEGATIONS.has(word))}`,
+      `isImperative=${lead.length === 0 && form === "base" && (isVerb(verb) || verb.wordClass === "CONTACT")} ${link}`,
       `leadTags=${subject} ${joinTags(lead.slice(-2))}`,
       `mentionsPerson=${mentionsPerson} ${subject} ${form}`,
       `mentionsSpeaker=${rest.some(({ word }) => word === "me" || word === "us")}`,
@@ -136,6 +138,14 @@ function lacksObject({ tokens }: Action): boolean {
   return !tokens.slice(1).some(({ isContent }) => isContent);
 }
 
+/** "Find the book and send it", or "I owe him ten pounds, I'll pay him". */
+function isRestatement(task: Task, action: Action): boolean {
+  return (
+    findPronounObject(action.tokens) !== -1 ||
+    (getToken(task.action.tokens, 0).word === "owe" && lacksObject(action))
+  );
+}
+
 function isCompletion(note: Note, task: Task, action: Action): boolean {
   return (
     task.action.clause.end === action.start - 1 &&
@@ -156,7 +166,7 @@ export function findTasks(note: Note, model: LinearModel): Task[] {
     if (
       previousTask &&
       (backReference ||
-        (isNearby && findPronounObject(action.tokens) !== -1) ||
+        (isNearby && isRestatement(previousTask, action)) ||
         isCompletion(note, previousTask, action))
     )
       previousTask.continuations.push(action);
@@ -227,11 +237,9 @@ export function extractFollowUps(
     const precedingClauses = [1, 2].map(
       (offset) => note.clauses[task.action.clause.index - offset]?.tokens ?? [],
     );
-    const text = formatAction(
-      due ? removeDate(source, getToken(note.tokens, due.tokenIndex)) : source,
-      precedingClauses,
-    );
+    const dateToken = due ? note.tokens[due.tokenIndex] : undefined;
+    const text = formatAction(dateToken ? removeDate(source, dateToken) : source, precedingClauses);
     const clauses = [task.action, ...task.continuations].map(({ clause }) => clause);
-    return { value: { text, dueDate: due?.date.futureDate ?? null }, source, clauses };
+    return { value: { text, dueDate: due?.date.futureDate ?? null }, source, clauses, dateToken };
   });
 }

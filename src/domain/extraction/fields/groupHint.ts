@@ -36,13 +36,13 @@ function findMentionedGroup({ tokens }: Note, groupNames: readonly string[]): st
     .sort((left, right) => right.length - left.length)[0];
 }
 
-function isRelative({ clause, role }: Introduction): boolean {
-  const name = clause.tokens.find(({ word }) => word === NAME_WORD)?.text.toLowerCase() ?? "";
-  if (WORD_CLASSES.PARENT.has(name)) return true;
-  const [owner] = clause.tokens.slice(Math.max(clause.tokens.indexOf(getToken(role, 0)) - 1, 0));
-  const isSomeoneElses = owner?.term === "her" || role.some(({ word }) => word === "'s");
+function isRelative({ name, role }: Introduction): boolean {
+  if (WORD_CLASSES.PARENT.has(name.text.toLowerCase())) return true;
+  const isSpeakersOwn =
+    (role.length === 1 || ["my", "our"].includes(getToken(role, 0).word)) &&
+    !role.some(({ word }) => word === "'s");
   return (
-    !isSomeoneElses &&
+    isSpeakersOwn &&
     role.some(
       ({ word, wordClass }) => wordClass === "RELATIVE" || wordClass === "PARENT" || FAMILY_TITLES.has(word),
     )
@@ -51,7 +51,11 @@ function isRelative({ clause, role }: Introduction): boolean {
 
 function findStandardGroup({ note, introduction, setting }: GroupEvidence): string | undefined {
   if (introduction && isRelative(introduction)) return "Family";
-  const tokens = [...(note.clauses[0]?.tokens ?? []), ...(introduction?.clause.tokens ?? []), ...setting];
+  const tokens = [
+    ...(note.clauses[0]?.tokens ?? []),
+    ...(introduction?.clauses.flatMap((clause) => clause.tokens) ?? []),
+    ...setting,
+  ];
   return Object.entries(GROUP_CUES).find(([, cues]) =>
     tokens.some((_, index) => matchPhrase(tokens, index, cues) > 0),
   )?.[0];

@@ -4,10 +4,11 @@ import { getPhraseVector } from "../model/lexicon";
 import { type LinearModel, selectBestCandidate } from "../model/linearModel";
 import type { Note } from "../text/splitClauses";
 import { getToken, isVerb, NAME_WORD, skipTokens, type Token } from "../text/token";
-import { SETTING_PREPOSITIONS } from "../vocabulary/chipWords";
+import { FIRST_MEETING_WORDS, SETTING_PREPOSITIONS } from "../vocabulary/chipWords";
+import { SUBJECT_PRONOUNS } from "../vocabulary/grammarWords";
 import { formatChip, removeDate, removeDiscourseWords } from "../wording/trimTokens";
 
-export interface SettingCandidate extends ClauseCandidate {
+interface SettingCandidate extends ClauseCandidate {
   /** The part of the clause that says where or through whom. */
   tokens: readonly Token[];
 }
@@ -18,6 +19,10 @@ const OPENING_LENGTH = 30;
 
 function startsSetting({ word, separator }: Token): boolean {
   return SETTING_PREPOSITIONS.has(word) && separator !== "-";
+}
+
+function endsSetting({ word }: Token): boolean {
+  return SUBJECT_PRONOUNS.has(word) || word === "is" || word === "was";
 }
 
 /** Cuts "with Lena" or "with this guy Tom" from the end of a setting. */
@@ -44,23 +49,33 @@ function findSetting(clauseTokens: readonly Token[]): readonly Token[] {
   const isAboutPerson = lead.some(
     (token) => isVerb(token) || token.word === NAME_WORD || token.wordClass !== null,
   );
-  if (start < tokens.length && isAboutPerson) return removePerson(tokens.slice(start));
+  if (start < tokens.length && (start === 0 || isAboutPerson))
+    return removePerson(
+      tokens.slice(
+        start,
+        skipTokens(tokens, start + 2, (token) => !endsSetting(token)),
+      ),
+    );
   return lead.some(({ lemma }) => lemma === "meet") && !lead.some(({ tag }) => tag === "VERBing")
     ? []
     : removePerson(tokens);
 }
 
+/** "Called" opens a note about a phone call, and elsewhere introduces a name. */
+function isFirstMeetingCue({ word, wordClass }: Token, index: number): boolean {
+  return wordClass === "HUMAN" || FIRST_MEETING_WORDS.has(word) || (word === "called" && index > 1);
+}
+
 /** Whether the note tells of a first meeting shows in its opening: "met", "new", "a guy called". */
-function describeOpening({ tokens }: Note): string[] {
+function describeOpening({ tokens }: Note, nameIndex: number): string[] {
   const opening = tokens.slice(0, OPENING_LENGTH);
-  const nameIndex = tokens.findIndex(({ word }) => word === NAME_WORD);
   const cues = opening.filter(
-    ({ wordClass, word }) =>
-      ["MEET", "TALK", "HUMAN"].includes(wordClass ?? "") ||
-      ["new", "name", "named", "called", "again"].includes(word),
+    (token, index) => isFirstMeetingCue(token, index) || token.wordClass === "TALK" || token.word === "again",
   );
   return [
     `beforeName=${nameIndex === -1 ? "none" : getToken(tokens, nameIndex - 1).tag}`,
+    `hasFullName=${getToken(tokens, nameIndex).text.includes(" ")}`,
+    `noteSaysStill=${tokens.some(({ word }) => word === "still")}`,
     `noteSaysMet=${tokens.some(({ lemma }) => lemma === "meet")}`,
     ...new Set(cues.map(({ wordClass, word }) => `noteOpening=${wordClass ?? word}`)),
   ];
@@ -70,14 +85,31 @@ export function listSettingCandidates(
   note: Note,
   clauseCandidates: readonly ClauseCandidate[],
 ): SettingCandidate[] {
-  const openingIndicators = describeOpening(note);
+  const nameIndex = note.tokens.findIndex(({ word }) => word === NAME_WORD);
+  const openingIndicators = describeOpening(note, nameIndex);
+  const isFirstMeeting = nameIndex === -1 || note.tokens.slice(0, nameIndex + 8).some(isFirstMeetingCue);
   return clauseCandidates.flatMap(({ clause, features }) => {
     const tokens = findSetting(clause.tokens);
     const content = tokens.filter(({ isContent }) => isContent);
-    if (content.length === 0) return [];
+    if (
+      content.every(
+        (token) => token.partOfSpeech === "ADJ" || token.tag === "VERBed" || token.wordClass === "TALK",
+      )
+    )
+      return [];
+    const opener = getToken(tokens, 0);
+    const kind = startsSetting(opener) ? opener.word : "bare";
+    const placeClass = content.find(
+      ({ wordClass }) => wordClass === "GATHERING" || wordClass === "VENUE",
+    )?.wordClass;
     const indicators = [
       ...features.indicators,
       ...openingIndicators,
+      `kind=${kind} ${placeClass}`,
+      `firstMeeting=${isFirstMeeting} ${kind}`,
+      `firstMeeting=${isFirstMeeting} ${placeClass} ${clause.sentenceIndex === 0}`,
+      `settingHead=${content.at(-1)?.tag} ${kind === "bare"}`,
+      `nameOffset=${Math.sign(clause.start - nameIndex)} ${Math.sign(clause.end - nameIndex)} ${kind === "bare"}`,
       `settingStart=${getToken(tokens, 0).tag}`,
       `settingStart=${getToken(tokens, 0).tag} ${getToken(tokens, 1).tag}`,
     ];

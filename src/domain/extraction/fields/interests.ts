@@ -1,3 +1,5 @@
+import { lowerFirst } from "es-toolkit";
+
 import type { Detail } from "./detail";
 import { describeClasses } from "../model/clauseFeatures";
 import { describeContext, describeWords, joinTags } from "../model/contextFeatures";
@@ -6,14 +8,16 @@ import { type Candidate, computeScore, type Features, type LinearModel } from ".
 import type { Clause, Note } from "../text/splitClauses";
 import {
   getToken,
+  isCapitalized,
   isPunctuation,
   isVerb,
   joinTokens,
-  skipTokens,
+  matchPhrase,
   type Span,
   type Token,
 } from "../text/token";
-import { LIGHT_VERBS } from "../vocabulary/chipWords";
+import { COMPOUND_INTERESTS, LIGHT_VERBS } from "../vocabulary/chipWords";
+import { WEEKDAYS } from "../vocabulary/dateWords";
 import { ADVERBS, COORDINATORS, DETERMINERS, NEGATIONS, POSSESSIVES } from "../vocabulary/grammarWords";
 import type { WordClass } from "../vocabulary/wordClasses";
 import { createWordSet } from "../vocabulary/wordSet";
@@ -27,23 +31,48 @@ interface Phrase extends Span {
   isListItem: boolean;
 }
 
-export type InterestCandidate = Candidate & Phrase;
+type InterestCandidate = Candidate & Phrase;
 
 const MIN_SCORE = -0.5;
 const MAX_WORD_COUNT = 6;
-const CUE_CLASSES: readonly (WordClass | null)[] = ["LIKE", "KEEN", "FAN", "AVID", "PASTIME", "SAY", "MEET"];
+const CUE_CLASSES: readonly (WordClass | null)[] = [
+  "LIKE",
+  "KEEN",
+  "FAN",
+  "AVID",
+  "PASTIME",
+  "SAY",
+  "MEET",
+  "HUMAN",
+  "DISLIKE",
+  "CEASE",
+];
+const POSITIVE_CLASSES: readonly (WordClass | null)[] = ["LIKE", "KEEN", "FAN", "PASTIME", "PRACTISE"];
 const QUANTIFIERS = createWordSet(`lot lots bit loads own all`);
 
-function isPhraseWord(token: Token): boolean {
-  if (token.separator === "-") return true;
-  const isPractiseVerb =
-    token.wordClass === "PRACTISE" && !["watching", "keeping", "collecting"].includes(token.word);
-  return (
-    token.isContent &&
-    !CUE_CLASSES.includes(token.wordClass) &&
-    !isPractiseVerb &&
-    !LIGHT_VERBS.has(token.lemma)
-  );
+/** True at "of" and "the" in "Lord of the Rings". */
+function isInsideTitle(tokens: readonly Token[], index: number): boolean {
+  const start = getToken(tokens, index).word === "the" ? index - 1 : index;
+  if (getToken(tokens, start).word !== "of") return false;
+  const end = getToken(tokens, start + 1).word === "the" ? start + 2 : start + 1;
+  return start > 1 && isCapitalized(getToken(tokens, start - 1)) && isCapitalized(getToken(tokens, end));
+}
+
+/** Words that announce an interest are not part of it, unless nothing follows: "collects watches". */
+function isPhraseWord(tokens: readonly Token[], index: number): boolean {
+  const token = getToken(tokens, index);
+  if (token.separator === "-" || getToken(tokens, index + 1).separator === "-") return true;
+  if (isInsideTitle(tokens, index)) return true;
+  if (token.word.endsWith("days") && WEEKDAYS.has(token.word.slice(0, -1))) return false;
+  if (token.word === "and") return matchPhrase(tokens, index - 1, COMPOUND_INTERESTS) > 0;
+  if (
+    !token.isContent ||
+    CUE_CLASSES.includes(token.wordClass) ||
+    (token.tag === "ADV" && token.word.endsWith("ly"))
+  )
+    return false;
+  const isGoverningVerb = token.wordClass === "PRACTISE" || LIGHT_VERBS.has(token.lemma);
+  return !isGoverningVerb || token.word === "collecting" || (index > 0 && index === tokens.length - 1);
 }
 
 function isModifier({ word }: Token, index: number, tokens: readonly Token[]): boolean {
@@ -79,7 +108,8 @@ function listPhrases(note: Note): Phrase[] {
   for (const clause of note.clauses) {
     let offset = 0;
     while (offset < clause.tokens.length) {
-      const endOffset = skipTokens(clause.tokens, offset, isPhraseWord);
+      let endOffset = offset;
+      while (isPhraseWord(clause.tokens, endOffset)) endOffset++;
       if (endOffset > offset)
         phrases.push(
           createPhrase(
@@ -93,6 +123,10 @@ function listPhrases(note: Note): Phrase[] {
     }
   }
   return phrases;
+}
+
+function isDenial({ word, wordClass }: Token): boolean {
+  return NEGATIONS.has(word) || wordClass === "DISLIKE" || wordClass === "CEASE";
 }
 
 function describePhrase(note: Note, phrase: Phrase): Features {
@@ -111,6 +145,10 @@ function describePhrase(note: Note, phrase: Phrase): Features {
       `subject=${subject}`,
       `subject=${subject} ${isActivity}`,
       `isNegated=${frame.some(({ word }) => NEGATIONS.has(word))}`,
+      `isDenied=${[...frame, ...tokens].some(isDenial)}`,
+      `isExcluded=${subject === "thirdParty" || subject === "speaker" || frame.some(isDenial)}`,
+      `hasCue=${[governor, beforeGovernor].some(({ wordClass, word }) => POSITIVE_CLASSES.includes(wordClass) || word === "into") && !frame.some(isDenial)} ${subject}`,
+
       `governor=${governor.lemma}`,
       `governors=${beforeGovernor.lemma} ${governor.lemma}`,
       `governorWord=${governor.term} ${isActivity}`,
@@ -165,12 +203,20 @@ function groupPhrases(note: Note, phrases: readonly Phrase[]): Phrase[] {
   return groups;
 }
 
+/** A capital that only marks the start of a sentence is dropped. */
+function formatInterest(note: Note, start: number, tokens: readonly Token[]): string {
+  const text = joinTokens(tokens.slice(0, MAX_WORD_COUNT));
+  const first = getToken(tokens, 0);
+  const isCommonWord = isVerb(first) || first.wordClass === "ACTIVITY" || first.partOfSpeech === "NOUN";
+  return getToken(note.tokens, start - 1).word === "." && isCommonWord ? lowerFirst(text) : text;
+}
+
 export function extractInterests(note: Note, model: LinearModel): Detail<string>[] {
   const phrases = listInterestCandidates(note).filter(
     ({ features }) => computeScore(model, features) > MIN_SCORE,
   );
-  return groupPhrases(note, phrases).map(({ tokens, clause }) => ({
-    value: joinTokens(tokens.slice(0, MAX_WORD_COUNT)),
+  return groupPhrases(note, phrases).map(({ start, tokens, clause }) => ({
+    value: formatInterest(note, start, tokens),
     source: tokens,
     clauses: [clause],
   }));

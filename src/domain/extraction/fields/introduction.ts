@@ -1,10 +1,14 @@
 import type { Clause, Note } from "../text/splitClauses";
 import { getToken, isVerb, NAME_WORD, type Token } from "../text/token";
 import { NAMING_LINKS, VAGUE_DESCRIPTIONS } from "../vocabulary/chipWords";
+import { ARTICLES, COPULAS, POSSESSIVES } from "../vocabulary/grammarWords";
+import { ROLE_CLASSES } from "../vocabulary/wordClasses";
 
-/** The clause that first names the person, split around the name. */
+/** Where the note first names the person, split around the name. */
 export interface Introduction {
-  clause: Clause;
+  /** The clause of the name, after the clause of its role in "Saw my landlord, Gus". */
+  clauses: readonly Clause[];
+  name: Token;
   /** "my landlord" in "Saw my landlord Gus from next door". */
   role: readonly Token[];
   /** "from next door". */
@@ -18,12 +22,11 @@ function isRoleWord(token: Token): boolean {
     token.wordClass === "MEET" ||
     token.wordClass === "TALK" ||
     token.wordClass === "CONTACT" ||
-    (isVerb(token) && !token.word.endsWith("ing"));
+    (isVerb(token) && !token.word.endsWith("ing") && !ROLE_CLASSES.includes(token.wordClass));
   return (
     token.separator === "-" ||
     token.word === "'s" ||
-    token.word === "my" ||
-    token.word === "our" ||
+    POSSESSIVES.has(token.word) ||
     (token.isContent && !isEncounterVerb)
   );
 }
@@ -32,20 +35,41 @@ function isInformative({ isContent, word, wordClass }: Token): boolean {
   return isContent && wordClass !== "HUMAN" && !VAGUE_DESCRIPTIONS.has(word);
 }
 
-export function findIntroduction({ clauses }: Note): Introduction | null {
-  const clause = clauses.find(({ tokens }) => tokens.some(({ word }) => word === NAME_WORD));
-  if (!clause) return null;
-  const { tokens } = clause;
+/** `lead` is the words before the name. */
+function findRole(lead: readonly Token[]): readonly Token[] {
+  let end = lead.length;
+  while (NAMING_LINKS.has(getToken(lead, end - 1).word)) end--;
+  const isDefinition =
+    lead.slice(end).some(({ word }) => COPULAS.has(word)) && !lead.slice(0, end).some(isVerb);
+  if (isDefinition) return lead.slice(ARTICLES.has(getToken(lead, 0).word) ? 1 : 0, end);
+
+  let start = end;
+  while (isRoleWord(getToken(lead, start - 1))) start--;
+  if (getToken(lead, start).word === "'s") start++;
+  const hasDeterminer =
+    POSSESSIVES.has(getToken(lead, start).word) || ARTICLES.has(getToken(lead, start - 1).word);
+  return hasDeterminer || ROLE_CLASSES.includes(getToken(lead, end - 1).wordClass)
+    ? lead.slice(start, end)
+    : [];
+}
+
+export function findIntroduction({ tokens, clauses }: Note): Introduction | null {
   const nameIndex = tokens.findIndex(({ word }) => word === NAME_WORD);
-  let roleEnd = nameIndex;
-  while (NAMING_LINKS.has(getToken(tokens, roleEnd - 1).word)) roleEnd--;
-  let roleStart = roleEnd;
-  while (isRoleWord(getToken(tokens, roleStart - 1))) roleStart--;
-  const role = tokens.slice(getToken(tokens, roleStart).word === "'s" ? roleStart + 1 : roleStart, roleEnd);
+  const clause = clauses.find(({ start, end }) => start <= nameIndex && nameIndex < end);
+  if (!clause) return null;
+  const lead = tokens.slice(clause.start, nameIndex);
+  const previous = clauses[clause.index - 1];
+  const isApposition =
+    lead.length === 0 &&
+    previous?.sentenceIndex === clause.sentenceIndex &&
+    ROLE_CLASSES.includes(getToken(tokens, previous.end - 1).wordClass);
+  const role = findRole(isApposition ? previous.tokens : lead);
+  const remainder = tokens.slice(nameIndex + 1, clause.end);
   return {
-    clause,
+    clauses: isApposition ? [previous, clause] : [clause],
+    name: getToken(tokens, nameIndex),
     role: role.some(isInformative) ? role : [],
-    remainder: tokens.slice(nameIndex + 1),
-    isNameSubject: roleStart === 0 && roleEnd === nameIndex,
+    remainder,
+    isNameSubject: !isApposition && lead.length === role.length && remainder.length > 0,
   };
 }

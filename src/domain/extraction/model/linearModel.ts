@@ -15,7 +15,7 @@ export interface LinearModel {
   vectorWeights: Record<string, Vector>;
 }
 
-export type ModelName =
+type ModelName =
   | "name"
   | "clauseBreak"
   | "sentenceBreak"

@@ -1,31 +1,43 @@
-import { getToken, isPunctuation, type Token } from "./token";
-import { HESITATIONS } from "../vocabulary/grammarWords";
+import { getToken, isPunctuation, matchPhrase, type Token } from "./token";
+import { HESITATIONS, PARENTHETICAL_FILLERS } from "../vocabulary/grammarWords";
 
-/** An acronym such as "ER" is not a hesitation. */
-function isHesitation({ word, text }: Token): boolean {
-  return HESITATIONS.has(word) && text !== text.toUpperCase();
+/** Neither "ER" nor the end of "Soo-ah" is a hesitation. */
+function isHesitation({ word, text, separator }: Token): boolean {
+  return HESITATIONS.has(word) && text !== text.toUpperCase() && separator !== "-";
 }
 
-/** "her" repeats grammatically: "give her her keys". */
+/** Some words repeat grammatically: "give her her keys", "check in in May". */
 function isStutter(token: Token, previous: Token): boolean {
-  return !token.isContent && token.word === previous.word && token.word !== "her";
+  return (
+    !token.isContent && token.word === previous.word && !["her", "in", "on", "will"].includes(token.word)
+  );
 }
 
-/** Removes hesitations with the commas around them, and repeated function words. */
+/** Returns the token count of the filler at `index` and of the comma after it, or 0. */
+function measureFiller(tokens: readonly Token[], index: number): number {
+  if (isHesitation(getToken(tokens, index))) return getToken(tokens, index + 1).word === "," ? 2 : 1;
+  const length =
+    getToken(tokens, index - 1).word === "," ? matchPhrase(tokens, index, PARENTHETICAL_FILLERS) : 0;
+  return length > 0 && getToken(tokens, index + length).word === "," ? length + 1 : 0;
+}
+
+/** Removes "um" and "you know" with the commas around them, and repeated function words. */
 export function removeFillers(tokens: readonly Token[]): Token[] {
   const keptTokens: Token[] = [];
-  tokens.forEach((token, index) => {
+  let index = 0;
+  while (index < tokens.length) {
+    const token = getToken(tokens, index);
     const previous = getToken(keptTokens, keptTokens.length - 1);
-    if (isHesitation(token)) {
+    const fillerLength = measureFiller(tokens, index);
+    if (fillerLength > 0) {
+      const wordBeforeComma = getToken(keptTokens, keptTokens.length - 2);
       const interruptsPhrase =
-        previous.word === "," && !getToken(keptTokens, keptTokens.length - 2).isContent;
+        previous.word === "," && (!wordBeforeComma.isContent || wordBeforeComma.wordClass === "LIKE");
       if (interruptsPhrase) keptTokens.pop();
-      return;
-    }
-    const isCommaAfterHesitation = token.word === "," && isHesitation(getToken(tokens, index - 1));
-    const isRepeatedPunctuation = isPunctuation(token) && isPunctuation(previous);
-    if (!isCommaAfterHesitation && !isRepeatedPunctuation && !isStutter(token, previous))
+    } else if (!(isPunctuation(token) && isPunctuation(previous)) && !isStutter(token, previous)) {
       keptTokens.push(token);
-  });
+    }
+    index += Math.max(fillerLength, 1);
+  }
   return keptTokens;
 }

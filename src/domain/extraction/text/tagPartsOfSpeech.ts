@@ -1,6 +1,8 @@
 import englishModel from "wink-eng-lite-web-model";
 import createWinkNlp, { type ItsFunction } from "wink-nlp";
 
+const MAX_WORD_LENGTH = 60;
+
 const nlp = createWinkNlp(englishModel, ["pos"]);
 const dictionary = nlp.readDoc("");
 
@@ -9,11 +11,15 @@ export interface WordAnalysis {
   lemma: string;
 }
 
-/** wink-nlp splits words at accented letters and mistags a lowercase "i". Offsets are preserved. */
+/**
+ * wink-nlp splits words at accented letters, mistags a lowercase "i", and takes quadratic time on
+ * a long run without spaces. Offsets are preserved.
+ */
 function simplifyText(text: string): string {
   return text
     .replace(/[^ -~]/g, (character) => (/[\p{L}\p{M}]/u.test(character) ? "e" : " "))
-    .replace(/\bi\b/g, "I");
+    .replace(/\bi\b/g, "I")
+    .replace(/\S+/g, (run) => (run.length > MAX_WORD_LENGTH ? " ".repeat(run.length) : run));
 }
 
 /** True for a word of wink-nlp's dictionary, which lists most names only with a capital. */

@@ -1,4 +1,5 @@
 import { getToken, isCapitalized, isPunctuation, isVerb, NAME_WORD, skipTokens, type Token } from "./token";
+import { UNKNOWN_CLUSTER } from "../model/lexicon";
 import {
   ADVERBS,
   AMBIGUOUS_CONNECTIVES,
@@ -7,6 +8,7 @@ import {
   COPULAS,
   FEMININE_PRONOUNS,
   MASCULINE_PRONOUNS,
+  PREPOSITIONS,
 } from "../vocabulary/grammarWords";
 import type { WordClass } from "../vocabulary/wordClasses";
 
@@ -46,10 +48,27 @@ function readOwnedSubject(tokens: readonly Token[], index: number, owner: Subjec
   // "His boy" and "her Kayleigh" are relatives, while "the guy" is the person.
   const head = getToken(phrase, length - 1);
   const isRelative =
+    head.word === "ex" ||
     head.wordClass === "HUMAN" ||
     head.wordClass === "TITLE" ||
-    (length === 1 && isCapitalized(head) && getToken(phrase, 1).word === "'s");
+    (length === 1 &&
+      (isCapitalized(head) || head.cluster === UNKNOWN_CLUSTER) &&
+      getToken(phrase, 1).word === "'s");
   return owner !== null && isRelative ? "thirdParty" : owner;
+}
+
+/** Besides a clause's start: "it's my birthday", and "her son is" where punctuation is missing. */
+function isSubjectPosition(tokens: readonly Token[], index: number): boolean {
+  const previous = getToken(tokens, index - 1);
+  if (canPrecedeSubject(previous)) return true;
+  if (COPULAS.has(previous.word))
+    return tokens.slice(index + 1, index + 4).some(({ word }) => word === "birthday");
+  const isRelativeWithVerb =
+    getToken(tokens, index).wordClass === "RELATIVE" && AUXILIARIES.has(getToken(tokens, index + 1).word);
+  return (
+    isRelativeWithVerb &&
+    !tokens.slice(Math.max(index - 2, 0), index).some(({ word }) => PREPOSITIONS.has(word))
+  );
 }
 
 function readNounSubject(tokens: readonly Token[], index: number): Subject | null {
@@ -57,17 +76,14 @@ function readNounSubject(tokens: readonly Token[], index: number): Subject | nul
   const next = getToken(tokens, index + 1);
   if (token.word === NAME_WORD && next.word === "'s") return readOwnedSubject(tokens, index + 2, "person");
   if (token.word === NAME_WORD && (isVerb(next) || isPunctuation(next))) return "person";
-  const ownsBirthday = tokens.slice(index + 1, index + 4).some(({ word }) => word === "birthday");
-  if (
-    !canPrecedeSubject(getToken(tokens, index - 1)) &&
-    !(ownsBirthday && COPULAS.has(getToken(tokens, index - 1).word))
-  )
-    return null;
+  if (!isSubjectPosition(tokens, index)) return null;
   if (token.term === "her" || token.word === "their") return readOwnedSubject(tokens, index + 1, "person");
   if (token.word === "my" || token.word === "our") return readOwnedSubject(tokens, index + 1, "speaker");
   if (token.word === "the") return readOwnedSubject(tokens, index + 1, null);
   const isNamedParty = token.tag === "PROPN" || THIRD_PARTY_CLASSES.includes(token.wordClass);
-  return isNamedParty && (AUXILIARIES.has(next.word) || next.tag === "VERBs") ? "thirdParty" : null;
+  return isNamedParty && (AUXILIARIES.has(next.word) || (isVerb(next) && next.word.endsWith("s")))
+    ? "thirdParty"
+    : null;
 }
 
 /** Returns the subject in effect at each token. The note's first gendered pronoun is taken to mean the person. */

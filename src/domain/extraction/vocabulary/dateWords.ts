@@ -48,6 +48,7 @@ export interface Duration {
 
 export const DURATION_UNITS = new Map<string, Duration>(
   Object.entries({
+    hour: { dayCount: 1 / 24, monthCount: 0 },
     day: { dayCount: 1, monthCount: 0 },
     week: { dayCount: 7, monthCount: 0 },
     fortnight: { dayCount: 14, monthCount: 0 },
@@ -80,12 +81,16 @@ export const FIXED_HOLIDAYS = [
   { pattern: "bonfire night", month: 11, day: 5 },
 ];
 
-/** Besides numbers, months, weekdays and units: every date phrase has one of these among its first three words. */
-export const DATE_KEYWORDS = createWordSet(
-  `today tonight tonite tomorrow tmrw tmr yesterday morning afternoon arvo evening night weekend christmas xmas hogmanay valentine valentines patrick patricks paddy cinco halloween end start beginning middle couple few eod`,
-);
+/** Besides numbers, months, weekdays and units: every date phrase has one of these among its first five words. */
+export const DATE_KEYWORDS = createWordSet(`
+  today tonight tonite tomorrow tmrw tmr yesterday morning afternoon arvo evening night weekend christmas
+  xmas hogmanay valentine valentines patrick patricks paddy cinco halloween end start beginning middle
+  couple few eod
+`);
 
 /** Nouns that a date word can modify without naming a date: "the first time", "the Christmas party". */
-export const MODIFIED_NOUNS = createWordSet(
-  `time times one floor grade year years day days week month night half round place thing things century street avenue row date child baby birthday anniversary party dinner lunch card cards present presents gift market tree lights do drinks costume concert fair cake edition attempt try person session class shift`,
-);
+export const MODIFIED_NOUNS = createWordSet(`
+  time times one floor grade year years day days week month night half round place thing things century
+  street avenue row date child baby birthday anniversary party dinner lunch card cards present presents gift
+  market tree lights do drinks costume concert fair cake edition attempt try person session class shift
+`);

@@ -1,25 +1,38 @@
 import { createPhraseList, createWordSet } from "./wordSet";
 
 /** Written in lowercase inside a name. */
-export const NAME_PARTICLES = createWordSet(
-  `van von der den de del della di da das dos du la le el al bin binti bint ibn ben ter ten op af av zu y e abu ap`,
-);
+export const NAME_PARTICLES = createWordSet(`
+  van von der den de del della di da das dos du la le el al bin binti bint ibn ben ter ten op af av zu y e
+  abu ap
+`);
 
 /** Function words that are also given names or surnames. */
-export const FUNCTION_WORD_NAMES = createWordSet(
-  `will an do so oh he per can my in to ok well all back more down`,
-);
+export const FUNCTION_WORD_NAMES = createWordSet(`
+  will an do so oh he per can my in to ok well all back more down
+`);
 
-export const NICKNAME_CUES = createPhraseList(
-  `goes by, go by, going by, known as, nickname is, nickname 's, nickname, nicknamed, aka, calls her, calls him, calls them, calls herself, calls himself, all call her, all call him, we call her, we call him, they call her, they call him, friends call her, friends call him, people call her, people call him, says to call her, says to call him, says call her, says call him, said to call her, said to call him, to be called`,
-);
+export const NICKNAME_CUES = createPhraseList(`
+  goes by, go by, going by, known as, nickname is, nickname 's, nickname, nicknamed, aka, calls her,
+  calls him, calls them, calls herself, calls himself, all call her, all call him, we call her, we call him,
+  they call her, they call him, friends call her, friends call him, people call her, people call him,
+  says to call her, says to call him, says call her, says call him, said to call her, said to call him,
+  to be called, gets called, said call her, said call him
+`);
 
 /** "Goes by bus" gives no nickname. */
-export const MEANS_OF_TRANSPORT = createWordSet(
-  `bus train car bike bicycle tram taxi boat ferry plane tube subway metro foot`,
-);
+export const MEANS_OF_TRANSPORT = createWordSet(`
+  bus train car bike bicycle tram taxi boat ferry plane tube subway metro foot
+`);
 
 /** These identify the word clusters that consist of personal names. */
-export const TYPICAL_NAMES = createWordSet(
-  `sarah jennifer maria anna kevin steve william jose giovanni hans pierre ivan ahmed wang smith`,
-);
+export const TYPICAL_NAMES = createWordSet(`
+  sarah jennifer maria kevin steve william jose giovanni hans pierre ivan ahmed wang smith
+`);
+
+export const NAMING_PHRASES = createPhraseList(`
+  called, named, name, name is, name 's, name was, name of
+`);
+export const TRAILING_NAMING_PHRASES = createPhraseList(`
+  her name is ., his name is ., that 's her name, that 's his name, is her name, is his name, was her name,
+  was his name
+`);

@@ -30,7 +30,7 @@ function findObjectPhrase(tokens: readonly Token[]): readonly Token[] {
     ? []
     : tokens.slice(
         start,
-        skipTokens(tokens, start + 1, ({ isContent, word }) => isContent || word === "'s"),
+        skipTokens(tokens, start + 1, ({ isContent, word }) => isContent || word === "'s" || word === "of"),
       );
 }
 
@@ -55,6 +55,7 @@ export function formatAction(
 ): string {
   const tokens = resolvePronounObject(action, precedingClauses).map((token, index, resolved) => {
     if (index === 0 && token.word.endsWith("ing") && isVerb(token)) return { ...token, text: token.lemma };
+    if (index === 0 && token.word === "promised") return { ...token, text: "give" };
     const next = getToken(resolved, index + 1);
     const isArticle =
       index <= 3 &&

@@ -10,8 +10,15 @@ import {
   skipTokens,
   type Token,
 } from "../text/token";
-import { DATE_LEAD_PHRASES, DATE_LEADS, DATE_TAILS, EMPHASIS_ADVERBS } from "../vocabulary/chipWords";
+import {
+  DATE_LEAD_PHRASES,
+  DATE_LEADS,
+  DATE_PREPOSITIONS,
+  DATE_TAILS,
+  EMPHASIS_ADVERBS,
+} from "../vocabulary/chipWords";
 import { DISCOURSE_CLOSERS, DISCOURSE_OPENERS, PREPOSITIONS } from "../vocabulary/grammarWords";
+import { ROLE_CLASSES } from "../vocabulary/wordClasses";
 import type { PhraseList } from "../vocabulary/wordSet";
 
 const PERSON_TERMS = ["she", "they", "who", NAME_WORD];
@@ -48,8 +55,15 @@ function findDateStart(tokens: readonly Token[], index: number): number {
 export function removeDate(tokens: readonly Token[], dateToken: Token): readonly Token[] {
   const index = tokens.indexOf(dateToken);
   if (index === -1) return tokens;
+  const { word: previousWord } = getToken(tokens, index - 1);
+  const hasPreposition =
+    DATE_PREPOSITIONS.has(previousWord) &&
+    !(
+      ["nearDay", "today", "offset"].includes(dateToken.date?.form ?? "") &&
+      ["in", "on"].includes(previousWord)
+    );
   return [
-    ...tokens.slice(0, findDateStart(tokens, index)),
+    ...tokens.slice(0, findDateStart(tokens, hasPreposition ? index - 1 : index)),
     ...tokens.slice(skipPhrases(tokens, index + 1, DATE_TAILS)),
   ];
 }
@@ -70,6 +84,7 @@ function rewriteAuxiliary(predicate: readonly Token[]): readonly Token[] {
     return [{ ...second, text: "has", word: "has" }, ...predicate.slice(2)];
   if (first.word === "'s" && second.word === "been")
     return [{ ...second, text: "has been" }, ...predicate.slice(2)];
+  if (first.text === "'d" && second.tag === "VERBed") return predicate.slice(1);
   if (PRESENT_COPULAS.includes(first.word))
     return predicate.slice(second.term === "a" && getToken(predicate, 2).isContent ? 2 : 1);
   return first.separator === "" ? [{ ...first, text: first.word }, ...predicate.slice(1)] : predicate;
@@ -83,10 +98,7 @@ export function removePersonSubject(clauseTokens: readonly Token[]): readonly To
     nameIndex > 0 &&
     tokens
       .slice(0, nameIndex)
-      .every(
-        ({ word, wordClass }) =>
-          word === "my" || ["TITLE", "PARENT", "RELATIVE", "ASSOCIATE"].includes(wordClass ?? ""),
-      );
+      .every(({ word, wordClass }) => word === "my" || ROLE_CLASSES.includes(wordClass));
   const subjectIndex = hasRoleOnly ? nameIndex : 0;
   if (!PERSON_TERMS.includes(getToken(tokens, subjectIndex).term)) return tokens;
   const predicate = tokens.slice(

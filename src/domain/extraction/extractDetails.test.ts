@@ -1,0 +1,294 @@
+import fc from "fast-check";
+
+import { extractDetails } from "./extractDetails";
+import { createEmptyExtraction, type ExtractionInput, extractionSchema } from "./extraction";
+import {
+  factTextSchema,
+  groupNameSchema,
+  howWeMetSchema,
+  interestSchema,
+  personNameSchema,
+  reminderTitleSchema,
+} from "../inputSchemas";
+
+const SATURDAY = "2027-01-09";
+
+function extractNote(transcript: string, overrides: Partial<ExtractionInput> = {}) {
+  return extractDetails({ transcript, recordedOn: SATURDAY, ...overrides });
+}
+
+describe("name", () => {
+  test.each([
+    ["without its role", "Lunch with my cousin Jo today.", "Jo"],
+    ["without its title", "Met Dr. Amina Sesay at the clinic.", "Amina Sesay"],
+    ["and not the host's", "At Rachel's party I met Olumide.", "Olumide"],
+    ["after a self-correction", "Met Joanna, sorry, Johanna, at the gym.", "Johanna"],
+    ["that is also a word", "Bumped into Hope at the station.", "Hope"],
+    ["that is also a place", "Met Florence at a wedding, she lives in Sydney.", "Florence"],
+    ["that is also a month", "Talked to April, she is going to Paris in June.", "April"],
+    ["with diacritics", "I met Nguyễn Thị Lan at the conference.", "Nguyễn Thị Lan"],
+    ["in lowercase with particles", "met maria de la cruz at the conference", "Maria de la Cruz"],
+  ])("finds a name %s", (_, transcript, expectedName) => {
+    expect(extractNote(transcript).candidateName).toBe(expectedName);
+  });
+
+  test("is null when no name is spoken", () => {
+    expect(
+      extractNote("Talked to a man from Lisbon on the train, never got his name.").candidateName,
+    ).toBeNull();
+  });
+
+  test("is kept apart from the nickname", () => {
+    expect(extractNote("Met Katherine, everyone calls her Kit.")).toMatchObject({
+      candidateName: "Katherine",
+      nickname: "Kit",
+    });
+  });
+
+  test("is not replaced by a known person who is only mentioned", () => {
+    expect(
+      extractNote("Met Tobias at Rachel's housewarming.", { knownNames: ["Rachel"] }).candidateName,
+    ).toBe("Tobias");
+  });
+});
+
+describe("birthday", () => {
+  test.each([
+    ["Kofi turns 30 on Saturday.", { day: 16, month: 1, year: 1997 }],
+    ["Kofi was born on may two nineteen ninety one.", { day: 2, month: 5, year: 1991 }],
+    ["Saw Kofi, his birthday was on Tuesday.", { day: 5, month: 1 }],
+    ["Kofi's birthday is the 6th of December, no wait, the 16th.", { day: 16, month: 12 }],
+  ])('is read from "%s"', (transcript, expectedBirthday) => {
+    expect(extractNote(transcript).birthday).toEqual(expectedBirthday);
+  });
+
+  test.each([
+    ["it is someone else's", "Saw Kofi. His wife's birthday is June 3rd."],
+    ["it is the speaker's", "Saw Kofi. I told him my birthday is June 3rd."],
+    ["the day is unknown", "Kofi's birthday is in June."],
+    ["the day does not exist", "Kofi's birthday is February 31st."],
+  ])("is null when %s", (_, transcript) => {
+    expect(extractNote(transcript).birthday).toBeNull();
+  });
+
+  test("stays a fact when its digits are ambiguous", () => {
+    expect(extractNote("Kofi's birthday is 4/3/1991.")).toMatchObject({
+      birthday: null,
+      facts: ["Birthday is 4/3/1991"],
+    });
+  });
+});
+
+describe("interests", () => {
+  test("are split from a list", () => {
+    expect(extractNote("Mina loves jazz, trail running and old maps.").interests).toEqual([
+      "jazz",
+      "trail running",
+      "old maps",
+    ]);
+  });
+
+  test("include a hobby that is in no word list", () => {
+    expect(extractNote("Saw Mina. She's really into zorbing.").interests).toEqual(["zorbing"]);
+  });
+
+  test.each([
+    ["someone else's hobby", "Saw Mina. Her husband loves golf."],
+    ["the speaker's hobby", "Saw Mina. I love golf."],
+    ["a dislike", "Saw Mina. She can't stand golf."],
+    ["a former hobby", "Saw Mina. She used to play golf."],
+  ])("exclude %s", (_, transcript) => {
+    expect(extractNote(transcript).interests).toEqual([]);
+  });
+});
+
+describe("events", () => {
+  test("have no date words in their text", () => {
+    expect(extractNote("Saw Omar. His driving test is on Thursday morning.").events).toEqual([
+      { kind: "milestone", text: "Driving test", date: "2027-01-14" },
+    ]);
+  });
+
+  test("take their date from a later clause", () => {
+    expect(extractNote("Omar is going to Peru, he leaves on the 20th.").events).toEqual([
+      { kind: "trip", text: "Going to Peru", date: "2027-01-20" },
+    ]);
+  });
+
+  test("are listed once when repeated", () => {
+    expect(
+      extractNote("Omar is getting married on June 5th. The wedding is on June 5th in Porto.").events,
+    ).toHaveLength(1);
+  });
+
+  test.each([
+    ["someone else's trip", "Saw Omar. His sister is flying to Peru on the 20th."],
+    ["the speaker's trip", "Saw Omar. I'm flying to Peru on the 20th."],
+    ["a past trip", "Saw Omar. He got back from Peru on Tuesday."],
+    ["a cancelled trip", "Saw Omar. He was supposed to fly to Peru on the 20th but it's cancelled."],
+  ])("exclude %s", (_, transcript) => {
+    expect(extractNote(transcript)).toMatchObject({ events: [], followUps: [] });
+  });
+});
+
+describe("follow-ups", () => {
+  test("have no fillers in their text", () => {
+    expect(extractNote("Saw Lena. I need to, um, you know, send her the, like, podcast.").followUps).toEqual([
+      { text: "Send her the podcast", dueDate: null },
+    ]);
+  });
+
+  test('take their date from "I\'ll do it"', () => {
+    expect(extractNote("Saw Lena. I said I'd proofread her essay, I'll do it Monday.").followUps).toEqual([
+      { text: "Proofread her essay", dueDate: "2027-01-11" },
+    ]);
+  });
+
+  test("name the object that a pronoun stands for", () => {
+    expect(extractNote("Saw Lena. I still have her drill, need to return it.").followUps).toEqual([
+      { text: "Return her drill", dueDate: null },
+    ]);
+  });
+
+  test.each([
+    ["the other person's promise", "Saw Lena. She said she'd send me the podcast."],
+    ["a finished task", "Saw Lena. I already sent her the podcast."],
+  ])("exclude %s", (_, transcript) => {
+    expect(extractNote(transcript).followUps).toEqual([]);
+  });
+});
+
+describe("facts", () => {
+  test("are worded without their subject", () => {
+    expect(extractNote("Saw Lena. Um, so she works as a night nurse apparently.").facts).toEqual([
+      "Works as a night nurse",
+    ]);
+  });
+
+  test("keep the subject when it is someone else", () => {
+    expect(extractNote("Saw Lena. Her son lives in Perth and works in mining.").facts).toEqual([
+      "Her son lives in Perth and works in mining",
+    ]);
+  });
+
+  test("include a plan without a date", () => {
+    expect(extractNote("Saw Lena. She wants to move to Portugal someday.").facts).toEqual([
+      "Wants to move to Portugal someday",
+    ]);
+  });
+
+  test("are listed once when repeated", () => {
+    expect(extractNote("Saw Lena. She has two cats. She has two cats.").facts).toEqual(["Has two cats"]);
+  });
+
+  test("exclude small talk", () => {
+    expect(extractNote("Saw Lena today. It was good to see her. We chatted for a bit.").facts).toEqual([]);
+  });
+});
+
+describe("group hint", () => {
+  test.each([
+    ["Book Club", "Met Lena at book club."],
+    ["Family", "Dinner with my cousin Jo."],
+    ["Family", "Called Mum."],
+    ["Work", "Lunch with my colleague Tom."],
+    ["University", "Met Tom in my statistics lecture."],
+    ["Web Summit", "Met Priya at Web Summit."],
+    [null, "Saw Priya. Her family lives in Pune."],
+  ])('is %s for "%s"', (expectedGroup, transcript) => {
+    expect(extractNote(transcript, { groupNames: ["Book Club", "Family"] }).groupHint).toBe(expectedGroup);
+  });
+});
+
+test("extracts every field from lowercase text without punctuation", () => {
+  const transcript =
+    "met lena at the climbing gym her birthday is march 4th she loves ceramics she's flying to lisbon on the 20th i said i'd send her that podcast by friday";
+
+  expect(extractNote(transcript)).toMatchObject({
+    candidateName: "Lena",
+    birthday: { day: 4, month: 3 },
+    howWeMet: "Met at the climbing gym",
+    interests: ["ceramics"],
+    events: [{ kind: "trip", date: "2027-01-20" }],
+    followUps: [{ text: "Send her the podcast", dueDate: "2027-01-15" }],
+  });
+});
+
+describe("another language", () => {
+  test.each([
+    "Ich habe Lena im Kletterzentrum getroffen, ihr Geburtstag ist am 4. April.",
+    "Hoy conocí a Lena, le encanta la cerámica.",
+    "Сегодня встретил Лену, она любит керамику.",
+  ])('yields nothing for "%s"', (transcript) => {
+    expect(extractNote(transcript)).toEqual(createEmptyExtraction());
+  });
+
+  test("yields only a known name", () => {
+    expect(
+      extractNote("Heute Lena getroffen, sie liebt Jazz.", { locale: "de-DE", knownNames: ["Lena Fischer"] }),
+    ).toEqual({
+      ...createEmptyExtraction(),
+      candidateName: "Lena",
+      sourceRanges: [{ kind: "name", start: 6, end: 10 }],
+    });
+  });
+
+  test("yields a known name in a script without spaces", () => {
+    expect(extractNote("今天见了李明，他喜欢下棋。", { knownNames: ["李明"] }).candidateName).toBe("李明");
+  });
+
+  test("as the locale does not hide an English note", () => {
+    expect(extractNote("Met Lena at the gym, she loves ceramics.", { locale: "de-DE" }).interests).toEqual([
+      "ceramics",
+    ]);
+  });
+});
+
+describe("any string", () => {
+  const fragmentArbitrary = fc.constantFrom(
+    ..."Met Lena|she's|her birthday is|born|turns 200|February 29th|the 31st|1/1/9999|0/0|in 400 years|last Friday|flying to|loves|I need to send|at the conference|goes by|no, sorry|um|and|constructor|__proto__|'s|,|.|-|\n|😀|İ".split(
+      "|",
+    ),
+    "X".repeat(600),
+  );
+  const transcriptArbitrary = fc.oneof(
+    fc.string({ unit: "binary" }),
+    fc
+      .array(fc.oneof({ arbitrary: fragmentArbitrary, weight: 5 }, { arbitrary: fc.string(), weight: 1 }), {
+        maxLength: 30,
+        size: "max",
+      })
+      .map((parts) => parts.join(" ")),
+  );
+  const assertProperty = (check: (transcript: string) => void) =>
+    fc.assert(fc.property(transcriptArbitrary, check), { seed: 6, numRuns: 200 });
+
+  test("gives a valid Extraction", () => {
+    assertProperty((transcript) => {
+      extractionSchema.parse(extractNote(transcript));
+    });
+  });
+
+  test("gives texts that fit the input limits", () => {
+    assertProperty((transcript) => {
+      const { candidateName, groupHint, howWeMet, interests, facts, followUps, events } =
+        extractNote(transcript);
+      personNameSchema.nullable().parse(candidateName);
+      groupNameSchema.nullable().parse(groupHint);
+      howWeMetSchema.nullable().parse(howWeMet);
+      interestSchema.array().parse(interests);
+      factTextSchema.array().parse(facts);
+      reminderTitleSchema.array().parse([...followUps, ...events].map(({ text }) => text));
+    });
+  });
+
+  test("gives ordered source ranges inside the transcript", () => {
+    assertProperty((transcript) => {
+      const offsets = [
+        ...extractNote(transcript).sourceRanges.flatMap(({ start, end }) => [start, end]),
+        transcript.length,
+      ];
+      expect(offsets).toEqual([...offsets].sort((left, right) => left - right));
+    });
+  });
+});
