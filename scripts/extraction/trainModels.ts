@@ -1,11 +1,11 @@
 import { upperFirst } from "es-toolkit";
 
+import { describePhrase, describePhraseBriefly } from "@/domain/extraction/fields/interests";
 import { markName } from "@/domain/extraction/fields/name";
 import type { LinearModel, Models } from "@/domain/extraction/model/linearModel";
 import { prepareTokens } from "@/domain/extraction/runPipeline";
 import { type PunctuationModels, restorePunctuation } from "@/domain/extraction/text/restorePunctuation";
 import { splitClauses } from "@/domain/extraction/text/splitClauses";
-import type { Token } from "@/domain/extraction/text/token";
 
 import { type LabelledNote, removePunctuation, toUnpunctuatedNote } from "./corpus";
 import { fitModel } from "./fitModel";
@@ -102,7 +102,8 @@ export function trainClauseModels(corpusNotes: readonly LabelledNote[]): Omit<Mo
     event: fitModel(notes, createEventExamples),
     eventClause: fitModel(notes, createEventClauseExamples),
     trip: fitModel(notes, createTripExamples),
-    interest: fitModel(notes, createInterestExamples),
+    interestPrefilter: fitModel(notes, (note) => createInterestExamples(note, describePhraseBriefly)),
+interest: fitModel(notes, (note) => createInterestExamples(note, describePhrase)),
     howWeMet: fitModel(notes, createHowWeMetExamples),
     fact: fitModel(parsedCorpus, createFactExamples, 3),
   };

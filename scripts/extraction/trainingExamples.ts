@@ -6,19 +6,14 @@ import {
   listEventCandidates,
   listTitleCandidates,
 } from "@/domain/extraction/fields/events";
-import {
-  type Action,
-  findTasks,
-  isBackReference,
-  listActions,
-  listDueDateCandidates,
-} from "@/domain/extraction/fields/followUps";
+import { type Action, listActions } from "@/domain/extraction/fields/followUpActions";
+import { findTasks, isBackReference, listDueDateCandidates } from "@/domain/extraction/fields/followUps";
 import { listSettingCandidates } from "@/domain/extraction/fields/howWeMet";
-import { listInterestCandidates } from "@/domain/extraction/fields/interests";
+import { listPhrases, type Phrase } from "@/domain/extraction/fields/interestPhrases";
 import { isNickname } from "@/domain/extraction/fields/name";
 import { listNameCandidates } from "@/domain/extraction/fields/nameCandidates";
-import { listClauseCandidates } from "@/domain/extraction/model/clauseFeatures";
-import type { Candidate, LinearModel } from "@/domain/extraction/model/linearModel";
+import { describeClause } from "@/domain/extraction/model/clauseFeatures";
+import type { Candidate, Features, LinearModel } from "@/domain/extraction/model/linearModel";
 import { canBreakBefore, describeGap } from "@/domain/extraction/text/restorePunctuation";
 import type { Clause, Note } from "@/domain/extraction/text/splitClauses";
 import { isPunctuation, joinTokens, type Span, type Token } from "@/domain/extraction/text/token";
@@ -217,8 +212,8 @@ function overlapsKeyword(tokens: readonly Token[], clause: Clause, keywords: rea
   );
 }
 
-export function createInterestExamples({ note, expected }: ParsedNote): Example[] {
-  const candidates = listInterestCandidates(note);
+export function createInterestExamples({ note, expected }: ParsedNote, createFeatures: (note: Note, phrase: Phrase) => Features): Example[] {
+  const candidates = listPhrases(note).map((phrase) => ({ ...phrase, features: createFeatures(note, phrase) }));
   const groups = expected.interests.map((keywords) =>
     candidates.filter(({ tokens, clause }) => overlapsKeyword(tokens, clause, keywords)),
   );
@@ -231,7 +226,7 @@ export function createInterestExamples({ note, expected }: ParsedNote): Example[
 
 export function createHowWeMetExamples({ note, expected }: ParsedNote): Example[] {
   return [
-    createChoice(listSettingCandidates(note, listClauseCandidates(note)), ({ tokens }) =>
+    createChoice(listSettingCandidates(note), ({ tokens }) =>
       hasKeyword(tokens, expected.howWeMet ?? []),
     ),
   ];
@@ -244,7 +239,6 @@ export function createFactExamples({ note, expected }: ParsedNote): Example[] {
     ...expected.interests,
     ...expected.events.map((event) => event.keywords),
   ].flat();
-  return listClauseCandidates(note).map(({ clause, features }) => [
-    { features, isCorrect: hasKeyword(clause.tokens, keywords) },
+  return note.clauses.map((clause) => [{ features: describeClause(note, clause), isCorrect: hasKeyword(clause.tokens, keywords) },
   ]);
 }

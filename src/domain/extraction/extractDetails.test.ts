@@ -144,6 +144,12 @@ describe("follow-ups", () => {
     ]);
   });
 
+  test("are found early in a long note", () => {
+    const transcript = `Saw Lena. I need to renew her parking permit. ${"She has two cats. ".repeat(12)}`;
+
+    expect(extractNote(transcript).followUps).toEqual([{ text: "Renew her parking permit", dueDate: null }]);
+  });
+
   test("name the object that a pronoun stands for", () => {
     expect(extractNote("Saw Lena. I still have her drill, need to return it.").followUps).toEqual([
       { text: "Return her drill", dueDate: null },

@@ -14,7 +14,6 @@ import { findIntroduction } from "./fields/introduction";
 import { findKnownName } from "./fields/knownName";
 import { findName, formatName, markName } from "./fields/name";
 import { extractNickname } from "./fields/nickname";
-import { listClauseCandidates } from "./model/clauseFeatures";
 import type { Models } from "./model/linearModel";
 import { isEnglish } from "./text/isEnglish";
 import { removeFillers } from "./text/removeFillers";
@@ -46,7 +45,6 @@ function extractFields(
   { recordedOn, groupNames = [] }: ExtractionInput,
   models: Models,
 ): Omit<Details, "name"> {
-  const clauseCandidates = listClauseCandidates(note);
   const introduction = findIntroduction(note);
   const birthday = extractBirthday(note, models.birthday, recordedOn);
   const followUps = extractFollowUps(note, models, recordedOn);
@@ -54,14 +52,14 @@ function extractFields(
   const fields = {
     nickname: extractNickname(note),
     birthday,
-    howWeMet: extractHowWeMet(note, clauseCandidates, models.howWeMet),
-    interests: extractInterests(note, models.interest),
+    howWeMet: extractHowWeMet(note, models.howWeMet),
+    interests: extractInterests(note, models),
     followUps,
     events: extractEvents(note, models, recordedOn, usedDates),
   };
   const details: (Detail<unknown> | null)[] = Object.values(fields).flat();
   const usedClauses = new Set(details.flatMap((detail) => detail?.clauses ?? []));
-  const unusedClauses = clauseCandidates.filter(({ clause }) => !usedClauses.has(clause));
+  const unusedClauses = note.clauses.filter((clause) => !usedClauses.has(clause));
   return {
     ...fields,
     facts: extractFacts({ note, introduction, unusedClauses }, models.fact),

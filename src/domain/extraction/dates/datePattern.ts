@@ -28,7 +28,8 @@ export interface DateParts {
 type ElementReader = (tokens: readonly Token[], index: number) => Reading<Partial<DateParts>> | null;
 export type DatePattern = readonly { read: ElementReader; isOptional: boolean }[];
 
-const EMPTY_PARTS: DateParts = {
+const NO_PARTS: Partial<DateParts> = {};
+const ZERO_PARTS: DateParts = {
   day: 0,
   month: 0,
   year: 0,
@@ -112,9 +113,9 @@ const SLOT_READERS: Record<string, ElementReader> = {
   },
   CLAUSE_END: (tokens, index) =>
     isPunctuation(getToken(tokens, index)) && getToken(tokens, index - 1).word !== "one"
-      ? { value: {}, end: index }
+      ? { value: NO_PARTS, end: index }
       : null,
-  PHRASE_END: (tokens, index) => (isPhraseEnd(tokens, index) ? { value: {}, end: index } : null),
+  PHRASE_END: (tokens, index) => (isPhraseEnd(tokens, index) ? { value: NO_PARTS, end: index } : null),
 };
 
 const NUMBER_TERMS = [
@@ -154,11 +155,11 @@ function createElementReader(element: string): ElementReader {
   const words = element.replace("<", "").split("|");
   if (element.startsWith("<")) {
     return (tokens, index) =>
-      words.includes(getToken(tokens, index - 1).word) ? { value: {}, end: index } : null;
+      words.includes(getToken(tokens, index - 1).word) ? { value: NO_PARTS, end: index } : null;
   }
   return (
     SLOT_READERS[element] ??
-    ((tokens, index) => (words.includes(getToken(tokens, index).word) ? { value: {}, end: index + 1 } : null))
+    ((tokens, index) => (words.includes(getToken(tokens, index).word) ? { value: NO_PARTS, end: index + 1 } : null))
   );
 }
 
@@ -184,11 +185,11 @@ export function matchDatePattern(
   for (const { read, isOptional } of pattern) {
     const reading = read(tokens, end);
     if (reading) {
-      parts = Object.assign(reading.value, parts);
+      if (reading.value !== NO_PARTS) parts = Object.assign(reading.value, parts);
       end = reading.end;
     } else if (!isOptional) {
       return null;
     }
   }
-  return { value: { ...EMPTY_PARTS, ...parts }, end };
+  return { value: { ...ZERO_PARTS, ...parts }, end };
 }

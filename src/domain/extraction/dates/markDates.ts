@@ -5,8 +5,8 @@ import { parseWrittenDate } from "./parseWrittenDate";
 import type { Reading } from "./readNumbers";
 import type { CalendarDate } from "../../dates/calendarDate";
 import type { ExtractionInput } from "../extraction";
-import { DATE_WORD, getToken, isPunctuation, mergeTokens, type Token } from "../text/token";
-import { DATE_KEYWORDS, DURATION_UNITS, MONTHS, ORDINALS, WEEKDAYS } from "../vocabulary/dateWords";
+import { DATE_WORD, getToken, mergeTokens, type Token } from "../text/token";
+import { CARDINALS, DATE_KEYWORDS, DURATION_UNITS, MONTHS, ORDINALS, WEEKDAYS } from "../vocabulary/dateWords";
 import { CORRECTION_FILLERS, CORRECTION_MARKERS } from "../vocabulary/grammarWords";
 
 const KEYWORD_TERMS = new Set([
@@ -15,6 +15,7 @@ const KEYWORD_TERMS = new Set([
   ...WEEKDAYS.keys(),
   ...DURATION_UNITS.keys(),
   ...ORDINALS.keys(),
+...CARDINALS.keys(),
   "0",
   "0st",
   "0nd",
@@ -22,7 +23,7 @@ const KEYWORD_TERMS = new Set([
   "0th",
 ]);
 const MAX_CORRECTION_LENGTH = 8;
-const KEYWORD_WINDOW = 5;
+const KEYWORD_WINDOW = 4;
 const WRITTEN_DATE_TERMS = new Set(["0/0", "0/0/0", "0-0-0", "0.0.0"]);
 
 const RULES_BY_FIRST_TERM = new Map<string, DateRule[]>();
@@ -73,15 +74,18 @@ function isNumberBeforeDate(
   );
 }
 
+/** A cheap test that spares most tokens the rules. */
+function canStartDate(tokens: readonly Token[], index: number): boolean {
+  const { term } = getToken(tokens, getToken(tokens, index).word === "the" ? index + 1 : index);
+  if (!RULES_BY_FIRST_TERM.has(term) && !KEYWORD_TERMS.has(term)) return false;
+  return tokens.slice(index, index + KEYWORD_WINDOW).some((token) => KEYWORD_TERMS.has(token.term));
+}
+
 function readDate(tokens: readonly Token[], index: number, input: ExtractionInput): DateReading | null {
   const token = getToken(tokens, index);
   if (WRITTEN_DATE_TERMS.has(token.term))
     return { value: parseWrittenDate(token.word, input), end: index + 1 };
-  if (
-    isPunctuation(token) ||
-    !tokens.slice(index, index + KEYWORD_WINDOW).some(({ term }) => KEYWORD_TERMS.has(term))
-  )
-    return null;
+  if (!canStartDate(tokens, index)) return null;
   const reading = readSpokenDate(tokens, index, input.recordedOn);
   return reading && !isNumberBeforeDate(tokens, index, reading, input.recordedOn) ? reading : null;
 }
@@ -98,10 +102,6 @@ function endsInDateCorrection(markedTokens: readonly Token[]): boolean {
   return false;
 }
 
-function readCorrectedDay(tokens: readonly Token[], index: number, today: CalendarDate): DateReading | null {
-  return readSpokenDate(tokens, index, today, CORRECTED_DAY_RULES);
-}
-
 /** Replaces each date phrase with one token that holds its resolved date. */
 export function markDates(tokens: readonly Token[], input: ExtractionInput): Token[] {
   const markedTokens: Token[] = [];
@@ -109,11 +109,11 @@ export function markDates(tokens: readonly Token[], input: ExtractionInput): Tok
   while (index < tokens.length) {
     const reading =
       readDate(tokens, index, input) ??
-      (endsInDateCorrection(markedTokens) ? readCorrectedDay(tokens, index, input.recordedOn) : null);
-    const phrase = tokens.slice(index, reading?.end ?? index + 1);
-    if (reading?.value) markedTokens.push({ ...mergeTokens(phrase, DATE_WORD), date: reading.value });
-    else markedTokens.push(...phrase);
-    index += phrase.length;
+      (endsInDateCorrection(markedTokens) ? readSpokenDate(tokens, index, input.recordedOn, CORRECTED_DAY_RULES) : null);
+    if (!reading) markedTokens.push(getToken(tokens, index));
+    else if (!reading.value) markedTokens.push(...tokens.slice(index, reading.end));
+    else markedTokens.push({ ...mergeTokens(tokens.slice(index, reading.end), DATE_WORD), date: reading.value });
+    index = reading?.end ?? index + 1;
   }
   return markedTokens;
 }

@@ -45,12 +45,14 @@ function readAge(tokens: readonly Token[], index: number): number | null {
 
 function isCue(tokens: readonly Token[], index: number): boolean {
   const token = getToken(tokens, index);
+  if (token.word === "birth") return getToken(tokens, index - 1).word === "of" || getToken(tokens, index + 1).word === "date";
   return token.wordClass === "BIRTHDAY" || readAge(tokens, index) !== null;
 }
 
-/** True at "birthday" in "my birthday", "her son's birthday" and "the birthday of Tom". */
+/** True for "my birthday", "her son's birthday", "the birthday of Tom" and "her dad for his 80th". */
 function isSomeoneElses(tokens: readonly Token[], index: number): boolean {
-  if (getToken(tokens, index).wordClass !== "BIRTHDAY") return false;
+  const followsRelative = getToken(tokens, index - 2).word === "for" && ["RELATIVE", "PARENT"].includes(getToken(tokens, index - 3).tag);
+  if (followsRelative || getToken(tokens, index).wordClass !== "BIRTHDAY") return followsRelative;
   const previous = getToken(tokens, index - 1);
   const hasOwnerBefore =
     previous.word === "my" || (previous.word === "'s" && getToken(tokens, index - 2).isContent);

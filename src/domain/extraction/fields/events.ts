@@ -81,9 +81,9 @@ function describeEventDate(note: Note, { date, tokenIndex, clause }: LocatedDate
   };
 }
 
-export function listEventCandidates(note: Note, recordedOn: CalendarDate): (Candidate & LocatedDate)[] {
+export function listEventCandidates(note: Note, recordedOn: CalendarDate, usedTokens: ReadonlySet<Token> = new Set()): (Candidate & LocatedDate)[] {
   return listDates(note.clauses)
-    .filter(({ date }) => date.futureDate >= recordedOn)
+    .filter(({ date, tokenIndex }) => date.futureDate >= recordedOn && !usedTokens.has(getToken(note.tokens, tokenIndex)))
     .map((locatedDate) => ({ ...locatedDate, features: describeEventDate(note, locatedDate) }));
 }
 
@@ -162,8 +162,7 @@ export function extractEvents(
   recordedOn: CalendarDate,
   usedTokens: ReadonlySet<Token>,
 ): Detail<Event>[] {
-  const events = listEventCandidates(note, recordedOn)
-    .filter(({ tokenIndex }) => !usedTokens.has(getToken(note.tokens, tokenIndex)))
+  const events = listEventCandidates(note, recordedOn, usedTokens)
     .filter(({ features }) => computeScore(models.event, features) > MIN_SCORE)
     .map((candidate) => createEvent(note, candidate, models));
   return uniqBy(events, ({ value }) => `${value.kind} ${value.date}`);

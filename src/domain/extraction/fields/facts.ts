@@ -1,6 +1,6 @@
 import type { Detail } from "./detail";
 import type { Introduction } from "./introduction";
-import type { ClauseCandidate } from "../model/clauseFeatures";
+import { describeClause } from "../model/clauseFeatures";
 import { computeScore, type LinearModel } from "../model/linearModel";
 import type { Clause, Note } from "../text/splitClauses";
 import { getToken, NAME_WORD, type Token } from "../text/token";
@@ -11,7 +11,6 @@ import { formatChip, removeDiscourseWords, removePersonSubject } from "../wordin
 const MAX_WORD_COUNT = 38;
 /** Low, because a doubtful clause is better kept than lost. */
 const MIN_SCORE = -1.6;
-const MIN_STATEMENT_SCORE = -3;
 
 /** Whether `clause` would be unclear, or seem to be about the person, without `previous`. */
 function isDependent(note: Note, clause: Clause, previous: Clause): boolean {
@@ -41,11 +40,9 @@ function isRejectedBirthday({ tokens, subject }: Clause): boolean {
 }
 
 /** A full statement about the person is rarely small talk. */
-function getMinScore({ tokens }: Clause): number {
-  const isStatement =
-    ["she", "her", NAME_WORD].includes(getToken(tokens, 0).term) &&
-    tokens.filter(({ isContent }) => isContent).length >= 3;
-  return isStatement ? MIN_STATEMENT_SCORE : MIN_SCORE;
+function isFullStatement({ tokens }: Clause): boolean {
+  const contentCount = tokens.filter(({ isContent }) => isContent).length;
+  return ["she", "her", NAME_WORD].includes(getToken(tokens, 0).term) && contentCount >= 3;
 }
 
 function groupClauses(note: Note, clauses: readonly Clause[]): Clause[][] {
@@ -84,22 +81,18 @@ interface FactSources {
   note: Note;
   introduction: Introduction | null;
   /** The clauses that no other field accounts for. */
-  unusedClauses: readonly ClauseCandidate[];
+  unusedClauses: readonly Clause[];
 }
 
 export function extractFacts(
   { note, introduction, unusedClauses }: FactSources,
   model: LinearModel,
 ): Detail<string>[] {
-  const isIntroductionUsed = !unusedClauses.some(({ clause }) => clause === introduction?.clauses.at(-1));
+  const isIntroductionUsed = !unusedClauses.some((clause) => clause === introduction?.clauses.at(-1));
   const factClauses = unusedClauses
-    .filter(({ clause }) => !introduction?.clauses.includes(clause) || introduction.isNameSubject)
-    .filter(({ clause }) => !isAboutSpeakerOnly(clause))
-    .filter(
-      ({ clause, features }) =>
-        computeScore(model, features) > getMinScore(clause) || isRejectedBirthday(clause),
-    )
-    .map(({ clause }) => clause);
+    .filter((clause) => !introduction?.clauses.includes(clause) || introduction.isNameSubject)
+    .filter((clause) => clause.tokens.some(({ isContent }) => isContent) && !isAboutSpeakerOnly(clause))
+    .filter((clause) => isFullStatement(clause) || isRejectedBirthday(clause) || computeScore(model, describeClause(note, clause)) > MIN_SCORE);
   return [
     ...(introduction ? listIntroductionFacts(introduction, isIntroductionUsed) : []),
     ...groupClauses(note, factClauses)

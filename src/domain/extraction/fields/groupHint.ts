@@ -3,7 +3,7 @@ import { upperFirst } from "es-toolkit";
 import type { Introduction } from "./introduction";
 import { normalizeText } from "../../text/normalizeText";
 import type { Note } from "../text/splitClauses";
-import { getToken, joinTokens, matchPhrase, NAME_WORD, type Token } from "../text/token";
+import { getToken, joinTokens, matchPhrase, type Token } from "../text/token";
 import { EVENT_NOUNS, FAMILY_TITLES, GROUP_CUES } from "../vocabulary/groupWords";
 import { WORD_CLASSES } from "../vocabulary/wordClasses";
 

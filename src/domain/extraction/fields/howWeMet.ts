@@ -1,21 +1,24 @@
 import type { Detail } from "./detail";
-import type { ClauseCandidate } from "../model/clauseFeatures";
+import { describeClause } from "../model/clauseFeatures";
+import { describeContext, describeTagPairs, describeWordPairs } from "../model/contextFeatures";
 import { getPhraseVector } from "../model/lexicon";
-import { type LinearModel, selectBestCandidate } from "../model/linearModel";
-import type { Note } from "../text/splitClauses";
+import { type Candidate, type LinearModel, selectBestCandidate } from "../model/linearModel";
+import type { Clause, Note } from "../text/splitClauses";
 import { getToken, isVerb, NAME_WORD, skipTokens, type Token } from "../text/token";
-import { FIRST_MEETING_WORDS, SETTING_PREPOSITIONS } from "../vocabulary/chipWords";
+import { ACQUAINTANCE_LEMMAS, FIRST_MEETING_WORDS, SETTING_PREPOSITIONS } from "../vocabulary/chipWords";
 import { SUBJECT_PRONOUNS } from "../vocabulary/grammarWords";
 import { formatChip, removeDate, removeDiscourseWords } from "../wording/trimTokens";
 
-interface SettingCandidate extends ClauseCandidate {
+interface SettingCandidate extends Candidate {
+  clause: Clause;
   /** The part of the clause that says where or through whom. */
   tokens: readonly Token[];
 }
 
 const MAX_WORD_COUNT = 14;
-const MIN_SCORE = -0.5;
+const MIN_SCORE = -0.9;
 const OPENING_LENGTH = 30;
+const OPENING_CLAUSE_COUNT = 7;
 
 function startsSetting({ word, separator }: Token): boolean {
   return SETTING_PREPOSITIONS.has(word) && separator !== "-";
@@ -49,13 +52,10 @@ function findSetting(clauseTokens: readonly Token[]): readonly Token[] {
   const isAboutPerson = lead.some(
     (token) => isVerb(token) || token.word === NAME_WORD || token.wordClass !== null,
   );
-  if (start < tokens.length && (start === 0 || isAboutPerson))
-    return removePerson(
-      tokens.slice(
-        start,
-        skipTokens(tokens, start + 2, (token) => !endsSetting(token)),
-      ),
-    );
+  if (start < tokens.length && (start === 0 || isAboutPerson)) {
+    const end = skipTokens(tokens, start + 2, (token) => !endsSetting(token));
+    return removePerson(tokens.slice(start, end));
+  }
   return lead.some(({ lemma }) => lemma === "meet") && !lead.some(({ tag }) => tag === "VERBing")
     ? []
     : removePerson(tokens);
@@ -81,54 +81,49 @@ function describeOpening({ tokens }: Note, nameIndex: number): string[] {
   ];
 }
 
-export function listSettingCandidates(
-  note: Note,
-  clauseCandidates: readonly ClauseCandidate[],
-): SettingCandidate[] {
+/** Later in a note, a meeting is told with a word such as "met" or "introduced". */
+function canTellOfMeeting({ index, tokens }: Clause): boolean {
+  return index < OPENING_CLAUSE_COUNT || tokens.some(({ lemma }) => ACQUAINTANCE_LEMMAS.has(lemma));
+}
+
+function namesSetting({ isContent, partOfSpeech, tag, wordClass }: Token): boolean {
+  return isContent && partOfSpeech !== "ADJ" && tag !== "VERBed" && wordClass !== "TALK";
+}
+
+function describeSetting(tokens: readonly Token[], clause: Clause, nameIndex: number, isFirstMeeting: boolean): string[] {
+  const opener = getToken(tokens, 0);
+  const kind = startsSetting(opener) ? opener.word : "bare";
+  const content = tokens.filter(({ isContent }) => isContent);
+  const venueClass = content.find(({ wordClass }) => wordClass === "GATHERING" || wordClass === "VENUE")?.wordClass;
+  return [
+    `kind=${kind} ${venueClass}`,
+    `firstMeeting=${isFirstMeeting} ${kind}`,
+    `firstMeeting=${isFirstMeeting} ${venueClass} ${clause.sentenceIndex === 0}`,
+    `settingHead=${content.at(-1)?.tag} ${kind === "bare"}`,
+    `nameOffset=${Math.sign(clause.start - nameIndex)} ${Math.sign(clause.end - nameIndex)} ${kind === "bare"}`,
+    `settingStart=${opener.tag}`,
+    `settingStart=${opener.tag} ${getToken(tokens, 1).tag}`,
+  ];
+}
+
+export function listSettingCandidates(note: Note): SettingCandidate[] {
   const nameIndex = note.tokens.findIndex(({ word }) => word === NAME_WORD);
   const openingIndicators = describeOpening(note, nameIndex);
   const isFirstMeeting = nameIndex === -1 || note.tokens.slice(0, nameIndex + 8).some(isFirstMeetingCue);
-  return clauseCandidates.flatMap(({ clause, features }) => {
+  return note.clauses.filter(canTellOfMeeting).flatMap((clause) => {
     const tokens = findSetting(clause.tokens);
-    const content = tokens.filter(({ isContent }) => isContent);
-    if (
-      content.every(
-        (token) => token.partOfSpeech === "ADJ" || token.tag === "VERBed" || token.wordClass === "TALK",
-      )
-    )
-      return [];
-    const opener = getToken(tokens, 0);
-    const kind = startsSetting(opener) ? opener.word : "bare";
-    const placeClass = content.find(
-      ({ wordClass }) => wordClass === "GATHERING" || wordClass === "VENUE",
-    )?.wordClass;
-    const indicators = [
-      ...features.indicators,
-      ...openingIndicators,
-      `kind=${kind} ${placeClass}`,
-      `firstMeeting=${isFirstMeeting} ${kind}`,
-      `firstMeeting=${isFirstMeeting} ${placeClass} ${clause.sentenceIndex === 0}`,
-      `settingHead=${content.at(-1)?.tag} ${kind === "bare"}`,
-      `nameOffset=${Math.sign(clause.start - nameIndex)} ${Math.sign(clause.end - nameIndex)} ${kind === "bare"}`,
-      `settingStart=${getToken(tokens, 0).tag}`,
-      `settingStart=${getToken(tokens, 0).tag} ${getToken(tokens, 1).tag}`,
-    ];
-    return [
-      {
-        clause,
-        tokens,
-        features: { indicators, vectors: { ...features.vectors, head: getPhraseVector(content.slice(-1)) } },
-      },
-    ];
+    if (!tokens.some(namesSetting)) return [];
+    const { indicators, vectors } = describeClause(note, clause);
+    const features = {
+      indicators: [...indicators, ...describeContext(note.tokens, clause), ...describeWordPairs("word", clause.tokens), ...describeTagPairs("word", clause.tokens), ...openingIndicators, ...describeSetting(tokens, clause, nameIndex, isFirstMeeting)],
+      vectors: { ...vectors, setting: getPhraseVector(tokens.filter(({ isContent }) => isContent)) },
+    };
+    return [{ clause, tokens, features }];
   });
 }
 
-export function extractHowWeMet(
-  note: Note,
-  clauseCandidates: readonly ClauseCandidate[],
-  model: LinearModel,
-): Detail<string> | null {
-  const setting = selectBestCandidate(model, listSettingCandidates(note, clauseCandidates), MIN_SCORE);
+export function extractHowWeMet(note: Note, model: LinearModel): Detail<string> | null {
+  const setting = selectBestCandidate(model, listSettingCandidates(note), MIN_SCORE);
   if (!setting) return null;
   const source = removeDiscourseWords(setting.tokens);
   const first = getToken(source, 0);

@@ -1,135 +1,45 @@
 import { lowerFirst } from "es-toolkit";
 
 import type { Detail } from "./detail";
+import { isListSeparator, listPhrases, type Phrase } from "./interestPhrases";
 import { describeClasses } from "../model/clauseFeatures";
 import { describeContext, describeWords, joinTags } from "../model/contextFeatures";
 import { getPhraseVector, getWordVector } from "../model/lexicon";
-import { type Candidate, computeScore, type Features, type LinearModel } from "../model/linearModel";
-import type { Clause, Note } from "../text/splitClauses";
-import {
-  getToken,
-  isCapitalized,
-  isPunctuation,
-  isVerb,
-  joinTokens,
-  matchPhrase,
-  type Span,
-  type Token,
-} from "../text/token";
-import { COMPOUND_INTERESTS, LIGHT_VERBS } from "../vocabulary/chipWords";
-import { WEEKDAYS } from "../vocabulary/dateWords";
-import { ADVERBS, COORDINATORS, DETERMINERS, NEGATIONS, POSSESSIVES } from "../vocabulary/grammarWords";
+import { computeScore, type Features, type Models } from "../model/linearModel";
+import type { Note } from "../text/splitClauses";
+import { getToken, isPunctuation, isVerb, joinTokens, type Token } from "../text/token";
+import { NEGATIONS } from "../vocabulary/grammarWords";
 import type { WordClass } from "../vocabulary/wordClasses";
-import { createWordSet } from "../vocabulary/wordSet";
 
-/** A run of content words. */
-interface Phrase extends Span {
-  clause: Clause;
-  tokens: readonly Token[];
-  /** The words that govern the phrase, without determiners and adverbs. A list's items share them. */
-  frame: readonly Token[];
-  isListItem: boolean;
-}
-
-type InterestCandidate = Candidate & Phrase;
-
+const MIN_PREFILTER_SCORE = -3.7;
 const MIN_SCORE = -0.5;
 const MAX_WORD_COUNT = 6;
-const CUE_CLASSES: readonly (WordClass | null)[] = [
-  "LIKE",
-  "KEEN",
-  "FAN",
-  "AVID",
-  "PASTIME",
-  "SAY",
-  "MEET",
-  "HUMAN",
-  "DISLIKE",
-  "CEASE",
-];
 const POSITIVE_CLASSES: readonly (WordClass | null)[] = ["LIKE", "KEEN", "FAN", "PASTIME", "PRACTISE"];
-const QUANTIFIERS = createWordSet(`lot lots bit loads own all`);
-
-/** True at "of" and "the" in "Lord of the Rings". */
-function isInsideTitle(tokens: readonly Token[], index: number): boolean {
-  const start = getToken(tokens, index).word === "the" ? index - 1 : index;
-  if (getToken(tokens, start).word !== "of") return false;
-  const end = getToken(tokens, start + 1).word === "the" ? start + 2 : start + 1;
-  return start > 1 && isCapitalized(getToken(tokens, start - 1)) && isCapitalized(getToken(tokens, end));
-}
-
-/** Words that announce an interest are not part of it, unless nothing follows: "collects watches". */
-function isPhraseWord(tokens: readonly Token[], index: number): boolean {
-  const token = getToken(tokens, index);
-  if (token.separator === "-" || getToken(tokens, index + 1).separator === "-") return true;
-  if (isInsideTitle(tokens, index)) return true;
-  if (token.word.endsWith("days") && WEEKDAYS.has(token.word.slice(0, -1))) return false;
-  if (token.word === "and") return matchPhrase(tokens, index - 1, COMPOUND_INTERESTS) > 0;
-  if (
-    !token.isContent ||
-    CUE_CLASSES.includes(token.wordClass) ||
-    (token.tag === "ADV" && token.word.endsWith("ly"))
-  )
-    return false;
-  const isGoverningVerb = token.wordClass === "PRACTISE" || LIGHT_VERBS.has(token.lemma);
-  return !isGoverningVerb || token.word === "collecting" || (index > 0 && index === tokens.length - 1);
-}
-
-function isModifier({ word }: Token, index: number, tokens: readonly Token[]): boolean {
-  if (word === "of") return QUANTIFIERS.has(getToken(tokens, index - 1).word);
-  return ADVERBS.has(word) || DETERMINERS.has(word) || POSSESSIVES.has(word) || QUANTIFIERS.has(word);
-}
-
-function removeModifiers(tokens: readonly Token[]): Token[] {
-  return tokens.filter((token, index) => !isModifier(token, index, tokens));
-}
-
-function isListSeparator({ word }: Token): boolean {
-  return word === "," || COORDINATORS.has(word);
-}
-
-function createPhrase(
-  note: Note,
-  clause: Clause,
-  { start, end }: Span,
-  previous: Phrase | undefined,
-): Phrase {
-  const first = getToken(note.tokens, start);
-  const gap = removeModifiers(note.tokens.slice(previous?.end ?? start, start));
-  const isFiniteVerb = isVerb(first) && !first.word.endsWith("ing");
-  const isListItem = gap.length > 0 && gap.every(isListSeparator) && !isFiniteVerb;
-  const frame =
-    previous && isListItem ? previous.frame : removeModifiers(note.tokens.slice(clause.start, start));
-  return { start, end, clause, tokens: note.tokens.slice(start, end), frame, isListItem };
-}
-
-function listPhrases(note: Note): Phrase[] {
-  const phrases: Phrase[] = [];
-  for (const clause of note.clauses) {
-    let offset = 0;
-    while (offset < clause.tokens.length) {
-      let endOffset = offset;
-      while (isPhraseWord(clause.tokens, endOffset)) endOffset++;
-      if (endOffset > offset)
-        phrases.push(
-          createPhrase(
-            note,
-            clause,
-            { start: clause.start + offset, end: clause.start + endOffset },
-            phrases.at(-1),
-          ),
-        );
-      offset = endOffset + 1;
-    }
-  }
-  return phrases;
-}
-
-function isDenial({ word, wordClass }: Token): boolean {
+function isDenial({ word, lemma, wordClass }: Token, index: number, tokens: readonly Token[]): boolean {
+  if (lemma === "drop" || (lemma === "give" && getToken(tokens, index + 1).word === "up")) return true;
   return NEGATIONS.has(word) || wordClass === "DISLIKE" || wordClass === "CEASE";
 }
 
-function describePhrase(note: Note, phrase: Phrase): Features {
+/** A few cheap features that rule out most phrases before `describePhrase` runs. */
+export function describePhraseBriefly(note: Note, { tokens, frame, start, end }: Phrase): Features {
+  const first = getToken(tokens, 0);
+  const head = getToken(tokens, tokens.length - 1);
+  const governor = getToken(frame, frame.length - 1);
+  return {
+    indicators: [
+      note.subjects[start] ?? "",
+      `governor=${governor.lemma}`,
+      `frame=${getToken(frame, frame.length - 2).tag} ${governor.tag}`,
+      `first=${first.tag}`,
+      `head=${head.tag}`,
+      `cluster=${first.cluster}`,
+      `cluster=${head.cluster}`,
+      `right=${getToken(note.tokens, end).tag}`,
+    ],
+  };
+}
+
+export function describePhrase(note: Note, phrase: Phrase): Features {
   const { tokens, frame, clause, isListItem } = phrase;
   const first = getToken(tokens, 0);
   const head = getToken(tokens, tokens.length - 1);
@@ -146,9 +56,9 @@ function describePhrase(note: Note, phrase: Phrase): Features {
       `subject=${subject} ${isActivity}`,
       `isNegated=${frame.some(({ word }) => NEGATIONS.has(word))}`,
       `isDenied=${[...frame, ...tokens].some(isDenial)}`,
-      `isExcluded=${subject === "thirdParty" || subject === "speaker" || frame.some(isDenial)}`,
+      `cueBefore=${POSITIVE_CLASSES.includes(governor.wordClass) && !frame.some(isDenial)} ${getToken(note.tokens, phrase.start - 1).tag}`,
+`isExcluded=${subject === "thirdParty" || subject === "speaker" || frame.some(isDenial)}`,
       `hasCue=${[governor, beforeGovernor].some(({ wordClass, word }) => POSITIVE_CLASSES.includes(wordClass) || word === "into") && !frame.some(isDenial)} ${subject}`,
-
       `governor=${governor.lemma}`,
       `governors=${beforeGovernor.lemma} ${governor.lemma}`,
       `governorWord=${governor.term} ${isActivity}`,
@@ -176,10 +86,6 @@ function describePhrase(note: Note, phrase: Phrase): Features {
       governor: getWordVector(governor.isContent ? governor.word : beforeGovernor.word),
     },
   };
-}
-
-export function listInterestCandidates(note: Note): InterestCandidate[] {
-  return listPhrases(note).map((phrase) => ({ ...phrase, features: describePhrase(note, phrase) }));
 }
 
 /** Joins the phrases of one interest: "brews" and "beer" in "brews his own beer". */
@@ -211,10 +117,10 @@ function formatInterest(note: Note, start: number, tokens: readonly Token[]): st
   return getToken(note.tokens, start - 1).word === "." && isCommonWord ? lowerFirst(text) : text;
 }
 
-export function extractInterests(note: Note, model: LinearModel): Detail<string>[] {
-  const phrases = listInterestCandidates(note).filter(
-    ({ features }) => computeScore(model, features) > MIN_SCORE,
-  );
+export function extractInterests(note: Note, models: Models): Detail<string>[] {
+  const phrases = listPhrases(note)
+    .filter((phrase) => computeScore(models.interestPrefilter, describePhraseBriefly(note, phrase)) > MIN_PREFILTER_SCORE)
+    .filter((phrase) => computeScore(models.interest, describePhrase(note, phrase)) > MIN_SCORE);
   return groupPhrases(note, phrases).map(({ start, tokens, clause }) => ({
     value: formatInterest(note, start, tokens),
     source: tokens,

@@ -32,11 +32,11 @@ function canBeInName(token: Token): boolean {
 function getGrammaticalRole(tokens: readonly Token[], { start, end }: Span): string {
   const previous = getToken(tokens, start - 1);
   const next = getToken(tokens, end);
-  if (
-    matchPhraseBefore(tokens, start, NAMING_PHRASES) > 0 ||
-    matchPhrase(tokens, isPunctuation(next) ? end + 1 : end, TRAILING_NAMING_PHRASES) > 0
-  )
-    return "named";
+  if (matchPhrase(tokens, isPunctuation(next) ? end + 1 : end, TRAILING_NAMING_PHRASES) > 0) return "named";
+  if (matchPhraseBefore(tokens, start, NAMING_PHRASES) > 0) {
+    const bearer = tokens.slice(Math.max(start - 4, 0), start);
+    return bearer.some(({ wordClass, word }) => wordClass === "PET" || wordClass === "RELATIVE" || word === "baby") ? "otherNamed" : "named";
+  }
   const governor =
     previous.word === "to" || previous.word === "into" ? getToken(tokens, start - 2) : previous;
   if (
@@ -141,7 +141,9 @@ function hasNameCase(token: Token, kind: string, casing: string): boolean {
   return casing === "sentence" ? kind !== "common" : NAME_KINDS.includes(kind);
 }
 
-export function listNameCandidates(tokens: readonly Token[]): NameCandidate[] {
+export function listNameCandidates(noteTokens: readonly Token[]): NameCandidate[] {
+  const namingIndex = noteTokens.findIndex(({ word }) => word === "name" || word === "named");
+  const tokens = noteTokens.slice(0, Math.max(OPENING_LENGTH, namingIndex) + 4 * MAX_NAME_LENGTH);
   const evidence = collectEvidence(tokens);
   const resemblesName = (index: number): boolean =>
     NAME_KINDS.includes(evidence.kinds[index] ?? "") &&

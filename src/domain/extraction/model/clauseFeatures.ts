@@ -1,13 +1,10 @@
 import {
-  describeContext,
-  describeTagPairs,
-  describeWordPairs,
   describeWords,
   getSizeBand,
   joinTags,
 } from "./contextFeatures";
-import { getPhraseVector } from "./lexicon";
-import type { Candidate, Features } from "./linearModel";
+import { getWordVector } from "./lexicon";
+import type { Features } from "./linearModel";
 import type { Clause, Note } from "../text/splitClauses";
 import { getToken, type Token } from "../text/token";
 
@@ -17,11 +14,8 @@ export function describeClasses(label: string, tokens: readonly Token[] = []): s
   return [...indicators];
 }
 
-export interface ClauseCandidate extends Candidate {
-  clause: Clause;
-}
-
-function describeClause(note: Note, clause: Clause): Features {
+/** Describes a clause as a whole, for the models that classify clauses. */
+export function describeClause(note: Note, clause: Clause): Features {
   const { tokens, subject } = clause;
   const previous = note.clauses[clause.index - 1];
   const firstTag = getToken(tokens, 0).tag;
@@ -39,16 +33,10 @@ function describeClause(note: Note, clause: Clause): Features {
       `contentCount=${Math.min(contentTokens.length, 5)}`,
       `previousSubject=${previous?.subject}`,
       ...describeClasses("previous", previous?.tokens),
-      ...describeContext(note.tokens, clause),
+      `between=${getToken(note.tokens, clause.start - 1).tag} ${getToken(note.tokens, clause.end).tag}`,
       ...describeWords("word", tokens),
-      ...describeTagPairs("word", tokens),
-      ...describeWordPairs("word", tokens),
+      
     ],
-    vectors: { content: getPhraseVector(contentTokens) },
+    vectors: { last: getWordVector(contentTokens.at(-1)?.word) },
   };
-}
-
-/** Describes each clause as a whole, for the models that classify clauses. */
-export function listClauseCandidates(note: Note): ClauseCandidate[] {
-  return note.clauses.map((clause) => ({ clause, features: describeClause(note, clause) }));
 }

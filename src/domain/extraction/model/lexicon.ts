@@ -1,8 +1,10 @@
+
 import { computeMeanVector, decodeVector, type Vector } from "./vectors";
 import table from "./wordVectors.json";
 
 const WORD_INDEXES = new Map(table.words.split(" ").map((word, index) => [word, index]));
 const CLUSTERS = table.clusters.split(" ");
+const decodedVectors = new Array<Vector | undefined>(CLUSTERS.length);
 
 export const UNKNOWN_CLUSTER = "unknown";
 
@@ -19,7 +21,7 @@ export function getFrequencyBand(word: string): number {
 
 export function getWordVector(word = ""): Vector {
   const index = WORD_INDEXES.get(word);
-  return index === undefined ? [] : decodeVector(table.vectors, index);
+  return index === undefined ? [] : (decodedVectors[index] ??= decodeVector(table.vectors, index));
 }
 
 export function getPhraseVector(tokens: readonly { word: string }[]): Vector {

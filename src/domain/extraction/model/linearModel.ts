@@ -25,7 +25,7 @@ type ModelName =
   | "event"
   | "eventClause"
   | "trip"
-  | "interest"
+  | "interestPrefilter" | "interest"
   | "howWeMet"
   | "fact";
 
@@ -34,7 +34,9 @@ export type Models = Record<ModelName, LinearModel>;
 /** Returns the log odds that the candidate is correct. */
 export function computeScore(model: LinearModel, { indicators, vectors }: Features): number {
   let score = 0;
-  for (const indicator of indicators) score += model.indicatorWeights.get(indicator) ?? 0;
+  for (let index = 0; index < indicators.length; index++) {
+ score += model.indicatorWeights.get(indicators[index] ?? "") ?? 0;
+}
   for (const name in vectors)
     score += computeDotProduct(vectors[name] ?? [], model.vectorWeights[name] ?? []);
   return score;

@@ -74,7 +74,8 @@ function isClauseConnective(tokens: readonly Token[], index: number): boolean {
   if (CLAUSE_CONNECTIVES.has(word)) return true;
   if (!AMBIGUOUS_CONNECTIVES.has(word) || separator === "-") return false;
   const previous = getToken(tokens, index - 1);
-  if (SUBJECT_PRONOUNS.has(previous.word) || AUXILIARIES.has(previous.word)) return false;
+  const joinsSerialVerbs = word === "and" && ["go", "come", "try"].includes(previous.word);
+  if (joinsSerialVerbs || SUBJECT_PRONOUNS.has(previous.word) || AUXILIARIES.has(previous.word)) return false;
   const window = tokens.slice(index + 1, index + 2 * MAX_SUBJECT_LENGTH);
   const phrase = window.slice(
     skipTokens(window, 0, (token) => ADVERBS.has(token.word) || token.word === "then"),

@@ -1,7 +1,9 @@
 import englishModel from "wink-eng-lite-web-model";
 import createWinkNlp, { type ItsFunction } from "wink-nlp";
 
-const MAX_WORD_LENGTH = 60;
+const MAX_RUN_LENGTH = 60;
+/** wink-nlp rewrites uninflected words such as "organise", "feed" and "RSVP". */
+const MISLEMMATIZED_PATTERN = /(?:ise|yse|eed|[A-Z]{3})$/;
 
 const nlp = createWinkNlp(englishModel, ["pos"]);
 const dictionary = nlp.readDoc("");
@@ -19,7 +21,7 @@ function simplifyText(text: string): string {
   return text
     .replace(/[^ -~]/g, (character) => (/[\p{L}\p{M}]/u.test(character) ? "e" : " "))
     .replace(/\bi\b/g, "I")
-    .replace(/\S+/g, (run) => (run.length > MAX_WORD_LENGTH ? " ".repeat(run.length) : run));
+    .split(" ").map((run) => (run.length > MAX_RUN_LENGTH ? " ".repeat(run.length) : run)).join(" ");
 }
 
 /** True for a word of wink-nlp's dictionary, which lists most names only with a capital. */
@@ -32,16 +34,14 @@ export function isDictionaryWord(word: string): boolean {
  * Masking such words keeps a result independent of the notes before it.
  */
 function maskUnknownProperNouns(text: string): string {
-  return text.replace(/[A-Za-z]{3,}(?![a-z]|'t)/g, (word) => {
-    const lowercaseWord = word.toLowerCase();
-    return word === lowercaseWord || isDictionaryWord(lowercaseWord) ? word : "Q".padEnd(word.length, "q");
-  });
+  return text.replace(/\b[a-z]*[A-Z][A-Za-z]{2,}\b(?!'t)/g, (word) => isDictionaryWord(word.toLowerCase()) ? word : "Q".padEnd(word.length, "q"));
 }
 
 /** Returns the analysis of each word of `text` by its start offset. */
 export function tagPartsOfSpeech(text: string): Map<number, WordAnalysis> {
   const simplifiedText = maskUnknownProperNouns(simplifyText(text));
-  const tokens = nlp.readDoc(simplifiedText).tokens();
+  // Detached punctuation takes the fast path of wink-nlp's tokenizer.
+  const tokens = nlp.readDoc(simplifiedText.replaceAll(", ", " , ").replaceAll(". ", " . ")).tokens();
   const partsOfSpeech = tokens.out(nlp.its.pos);
   // The declared type of `its.lemma` does not match the parameter of `out`.
   const lemmas = tokens.out(nlp.its.lemma as ItsFunction<string>);
@@ -51,11 +51,9 @@ export function tagPartsOfSpeech(text: string): Map<number, WordAnalysis> {
     const start = simplifiedText.indexOf(value, offset);
     if (start === -1) return;
     offset = start + value.length;
-    const lemma = text.startsWith(value, start) ? lemmas[index] : undefined;
-    analyses.set(start, {
-      partOfSpeech: partsOfSpeech[index] ?? "X",
-      lemma: (lemma ?? text.slice(start, offset)).toLowerCase(),
-    });
+    const word = text.slice(start, offset);
+    const lemma = word === value && !MISLEMMATIZED_PATTERN.test(word) ? lemmas[index] : word;
+    analyses.set(start, { partOfSpeech: partsOfSpeech[index] ?? "X", lemma: (lemma ?? word).toLowerCase() });
   });
   return analyses;
 }

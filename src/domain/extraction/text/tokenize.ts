@@ -12,11 +12,12 @@ import { getWordClass } from "../vocabulary/wordClasses";
 
 // Inner marks keep "O'Brien", "4/3/1991", "4:30" and an email address in one piece.
 const WORD_PATTERN =
-  /[$£€#@+]?[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}%+]|['@_/&](?=[\p{L}\p{N}])|\.(?=[\p{Ll}\d])|(?<=\d)[:,-](?=\d)|(?<=s)')*|&/u;
-const PUNCTUATION_PATTERN = /[.!?;\n,:()…—–]|(?<= )-+(?= )/u;
-const TOKEN_PATTERN = new RegExp(`(${WORD_PATTERN.source})|${PUNCTUATION_PATTERN.source}`, "gu");
-const CLITIC_PATTERN = /(?:n't|'(?:s|ll|m|re|ve|d))$/i;
+  /[$£€#@+]?[\p{L}\p{N}](?:[a-z]+|[\p{L}\p{M}\p{N}%+]|['@_/&](?=[\p{L}\p{N}])|\.(?=[\p{Ll}\d])|(?<=\d)[:,-](?=\d)|(?<=s)')*|&/u;
 const SENTENCE_MARKS = ".!?;\n";
+const CLAUSE_MARKS = ",:()…—–";
+const PUNCTUATION_MARKS = `${SENTENCE_MARKS}${CLAUSE_MARKS}-`;
+const TOKEN_PATTERN = new RegExp(`${WORD_PATTERN.source}|[${SENTENCE_MARKS}${CLAUSE_MARKS}]|(?<= )-+(?= )`, "gu");
+const CLITIC_PATTERN = /(?:n't|'(?:s|ll|m|re|ve|d))$/i;
 const INFLECTIONS = ["ing", "ed", "s"];
 const GENDERLESS_TERMS = new Map(
   Object.entries({ he: "she", him: "her", his: "her", himself: "herself", an: "a" }),
@@ -98,9 +99,12 @@ export function tokenize(transcript: string): Token[] {
   const source = transcript.replaceAll("’", "'");
   const analyses = tagPartsOfSpeech(source);
   const tokens: Token[] = [];
-  for (const { 0: text, 1: wordText, index: start } of source.matchAll(TOKEN_PATTERN)) {
+  let end = 0;
+for (const text of source.match(TOKEN_PATTERN) ?? []) {
+const start = source.indexOf(text, end);
+end = start + text.length;
     const previous = getToken(tokens, tokens.length - 1);
-    if (wordText) {
+    if (!PUNCTUATION_MARKS.includes(text.charAt(0))) {
       tokens.push(...createWordTokens(text, start, getSeparator(source, start), analyses));
     } else if (text === "." && isAbbreviation(previous) && !previous.text.endsWith(".")) {
       tokens[tokens.length - 1] = { ...previous, text: `${previous.text}.` };

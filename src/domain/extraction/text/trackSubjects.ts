@@ -8,7 +8,7 @@ import {
   COPULAS,
   FEMININE_PRONOUNS,
   MASCULINE_PRONOUNS,
-  PREPOSITIONS,
+  POSSESSIVES, PREPOSITIONS,
 } from "../vocabulary/grammarWords";
 import type { WordClass } from "../vocabulary/wordClasses";
 
@@ -47,6 +47,7 @@ function readOwnedSubject(tokens: readonly Token[], index: number, owner: Subjec
     return "thirdParty";
   // "His boy" and "her Kayleigh" are relatives, while "the guy" is the person.
   const head = getToken(phrase, length - 1);
+  if (getToken(phrase, 1).word === "one" && ["little", "wee", "young", "small"].includes(getToken(phrase, 0).word)) return "thirdParty";
   const isRelative =
     head.word === "ex" ||
     head.wordClass === "HUMAN" ||
@@ -76,11 +77,12 @@ function readNounSubject(tokens: readonly Token[], index: number): Subject | nul
   const next = getToken(tokens, index + 1);
   if (token.word === NAME_WORD && next.word === "'s") return readOwnedSubject(tokens, index + 2, "person");
   if (token.word === NAME_WORD && (isVerb(next) || isPunctuation(next))) return "person";
-  if (!isSubjectPosition(tokens, index)) return null;
+  const isNamedParty = token.tag === "PROPN" || THIRD_PARTY_CLASSES.includes(token.wordClass);
+  const canStartSubject = isNamedParty || token.word === "the" || POSSESSIVES.has(token.word);
+  if (!canStartSubject || !isSubjectPosition(tokens, index)) return null;
   if (token.term === "her" || token.word === "their") return readOwnedSubject(tokens, index + 1, "person");
   if (token.word === "my" || token.word === "our") return readOwnedSubject(tokens, index + 1, "speaker");
   if (token.word === "the") return readOwnedSubject(tokens, index + 1, null);
-  const isNamedParty = token.tag === "PROPN" || THIRD_PARTY_CLASSES.includes(token.wordClass);
   return isNamedParty && (AUXILIARIES.has(next.word) || (isVerb(next) && next.word.endsWith("s")))
     ? "thirdParty"
     : null;

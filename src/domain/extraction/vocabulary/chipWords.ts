@@ -30,7 +30,7 @@ export const INTENTION_VERBS = createWordSet(`
 export const COMMITMENT_PHRASES = createPhraseList(`
   will, shall, should, must, gonna, gotta, wanna, need, need to, have to, got to, ought to, going to,
   want to, plan to, am to, promised to, promise to, offered to, agreed to, volunteered to, remember to,
-  remind me to, let me, said i would, promised i would, her i would, him i would, better, make sure to
+  remind me to, let me, said i would, promised i would, her i would, him i would, better, make sure to, go and, try and
 `);
 /** These restate an earlier follow-up, usually to give its date. */
 export const BACK_REFERENCE_PHRASES = createPhraseList(`
@@ -41,6 +41,7 @@ export const BACK_REFERENCE_PHRASES = createPhraseList(`
 /** Verbs that say nothing about an interest beyond what their object says. */
 export const LIGHT_VERBS = createWordSet(`go get take start try spend join pick begin talk`);
 
+export const ACQUAINTANCE_LEMMAS = createWordSet(`meet introduce know through via together refer match`);
 export const FIRST_MEETING_WORDS = createWordSet(`met meet introduced new name named paired`);
 export const SETTING_PREPOSITIONS = createWordSet(`
   at in on through thru via during after before from outside while when by

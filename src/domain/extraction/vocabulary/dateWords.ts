@@ -81,11 +81,12 @@ export const FIXED_HOLIDAYS = [
   { pattern: "bonfire night", month: 11, day: 5 },
 ];
 
-/** Besides numbers, months, weekdays and units: every date phrase has one of these among its first five words. */
+/** Besides numbers, months, weekdays and units: every date phrase has one of these among its first four words. */
 export const DATE_KEYWORDS = createWordSet(`
   today tonight tonite tomorrow tmrw tmr yesterday morning afternoon arvo evening night weekend christmas
   xmas hogmanay valentine valentines patrick patricks paddy cinco halloween end start beginning middle
   couple few eod
+  coming upcoming following
 `);
 
 /** Nouns that a date word can modify without naming a date: "the first time", "the Christmas party". */

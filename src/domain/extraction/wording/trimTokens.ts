@@ -19,7 +19,6 @@ import {
 } from "../vocabulary/chipWords";
 import { DISCOURSE_CLOSERS, DISCOURSE_OPENERS, PREPOSITIONS } from "../vocabulary/grammarWords";
 import { ROLE_CLASSES } from "../vocabulary/wordClasses";
-import type { PhraseList } from "../vocabulary/wordSet";
 
 const PERSON_TERMS = ["she", "they", "who", NAME_WORD];
 const PRESENT_COPULAS = ["'s", "is", "are"];
