@@ -103,7 +103,7 @@ export function trainClauseModels(corpusNotes: readonly LabelledNote[]): Omit<Mo
     eventClause: fitModel(notes, createEventClauseExamples),
     trip: fitModel(notes, createTripExamples),
     interestPrefilter: fitModel(notes, (note) => createInterestExamples(note, describePhraseBriefly)),
-interest: fitModel(notes, (note) => createInterestExamples(note, describePhrase)),
+    interest: fitModel(notes, (note) => createInterestExamples(note, describePhrase)),
     howWeMet: fitModel(notes, createHowWeMetExamples),
     fact: fitModel(parsedCorpus, createFactExamples, 3),
   };

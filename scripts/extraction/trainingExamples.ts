@@ -212,8 +212,14 @@ function overlapsKeyword(tokens: readonly Token[], clause: Clause, keywords: rea
   );
 }
 
-export function createInterestExamples({ note, expected }: ParsedNote, createFeatures: (note: Note, phrase: Phrase) => Features): Example[] {
-  const candidates = listPhrases(note).map((phrase) => ({ ...phrase, features: createFeatures(note, phrase) }));
+export function createInterestExamples(
+  { note, expected }: ParsedNote,
+  createFeatures: (note: Note, phrase: Phrase) => Features,
+): Example[] {
+  const candidates = listPhrases(note).map((phrase) => ({
+    ...phrase,
+    features: createFeatures(note, phrase),
+  }));
   const groups = expected.interests.map((keywords) =>
     candidates.filter(({ tokens, clause }) => overlapsKeyword(tokens, clause, keywords)),
   );
@@ -226,9 +232,7 @@ export function createInterestExamples({ note, expected }: ParsedNote, createFea
 
 export function createHowWeMetExamples({ note, expected }: ParsedNote): Example[] {
   return [
-    createChoice(listSettingCandidates(note), ({ tokens }) =>
-      hasKeyword(tokens, expected.howWeMet ?? []),
-    ),
+    createChoice(listSettingCandidates(note), ({ tokens }) => hasKeyword(tokens, expected.howWeMet ?? [])),
   ];
 }
 
@@ -239,6 +243,7 @@ export function createFactExamples({ note, expected }: ParsedNote): Example[] {
     ...expected.interests,
     ...expected.events.map((event) => event.keywords),
   ].flat();
-  return note.clauses.map((clause) => [{ features: describeClause(note, clause), isCorrect: hasKeyword(clause.tokens, keywords) },
+  return note.clauses.map((clause) => [
+    { features: describeClause(note, clause), isCorrect: hasKeyword(clause.tokens, keywords) },
   ]);
 }

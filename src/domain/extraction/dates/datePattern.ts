@@ -159,7 +159,8 @@ function createElementReader(element: string): ElementReader {
   }
   return (
     SLOT_READERS[element] ??
-    ((tokens, index) => (words.includes(getToken(tokens, index).word) ? { value: NO_PARTS, end: index + 1 } : null))
+    ((tokens, index) =>
+      words.includes(getToken(tokens, index).word) ? { value: NO_PARTS, end: index + 1 } : null)
   );
 }
 

@@ -6,7 +6,14 @@ import type { Reading } from "./readNumbers";
 import type { CalendarDate } from "../../dates/calendarDate";
 import type { ExtractionInput } from "../extraction";
 import { DATE_WORD, getToken, mergeTokens, type Token } from "../text/token";
-import { CARDINALS, DATE_KEYWORDS, DURATION_UNITS, MONTHS, ORDINALS, WEEKDAYS } from "../vocabulary/dateWords";
+import {
+  CARDINALS,
+  DATE_KEYWORDS,
+  DURATION_UNITS,
+  MONTHS,
+  ORDINALS,
+  WEEKDAYS,
+} from "../vocabulary/dateWords";
 import { CORRECTION_FILLERS, CORRECTION_MARKERS } from "../vocabulary/grammarWords";
 
 const KEYWORD_TERMS = new Set([
@@ -15,7 +22,7 @@ const KEYWORD_TERMS = new Set([
   ...WEEKDAYS.keys(),
   ...DURATION_UNITS.keys(),
   ...ORDINALS.keys(),
-...CARDINALS.keys(),
+  ...CARDINALS.keys(),
   "0",
   "0st",
   "0nd",
@@ -109,10 +116,13 @@ export function markDates(tokens: readonly Token[], input: ExtractionInput): Tok
   while (index < tokens.length) {
     const reading =
       readDate(tokens, index, input) ??
-      (endsInDateCorrection(markedTokens) ? readSpokenDate(tokens, index, input.recordedOn, CORRECTED_DAY_RULES) : null);
+      (endsInDateCorrection(markedTokens)
+        ? readSpokenDate(tokens, index, input.recordedOn, CORRECTED_DAY_RULES)
+        : null);
     if (!reading) markedTokens.push(getToken(tokens, index));
     else if (!reading.value) markedTokens.push(...tokens.slice(index, reading.end));
-    else markedTokens.push({ ...mergeTokens(tokens.slice(index, reading.end), DATE_WORD), date: reading.value });
+    else
+      markedTokens.push({ ...mergeTokens(tokens.slice(index, reading.end), DATE_WORD), date: reading.value });
     index = reading?.end ?? index + 1;
   }
   return markedTokens;

@@ -45,13 +45,16 @@ function readAge(tokens: readonly Token[], index: number): number | null {
 
 function isCue(tokens: readonly Token[], index: number): boolean {
   const token = getToken(tokens, index);
-  if (token.word === "birth") return getToken(tokens, index - 1).word === "of" || getToken(tokens, index + 1).word === "date";
+  if (token.word === "birth")
+    return getToken(tokens, index - 1).word === "of" || getToken(tokens, index + 1).word === "date";
   return token.wordClass === "BIRTHDAY" || readAge(tokens, index) !== null;
 }
 
 /** True for "my birthday", "her son's birthday", "the birthday of Tom" and "her dad for his 80th". */
 function isSomeoneElses(tokens: readonly Token[], index: number): boolean {
-  const followsRelative = getToken(tokens, index - 2).word === "for" && ["RELATIVE", "PARENT"].includes(getToken(tokens, index - 3).tag);
+  const followsRelative =
+    getToken(tokens, index - 2).word === "for" &&
+    ["RELATIVE", "PARENT"].includes(getToken(tokens, index - 3).tag);
   if (followsRelative || getToken(tokens, index).wordClass !== "BIRTHDAY") return followsRelative;
   const previous = getToken(tokens, index - 1);
   const hasOwnerBefore =

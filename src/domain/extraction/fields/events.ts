@@ -81,9 +81,16 @@ function describeEventDate(note: Note, { date, tokenIndex, clause }: LocatedDate
   };
 }
 
-export function listEventCandidates(note: Note, recordedOn: CalendarDate, usedTokens: ReadonlySet<Token> = new Set()): (Candidate & LocatedDate)[] {
+export function listEventCandidates(
+  note: Note,
+  recordedOn: CalendarDate,
+  usedTokens: ReadonlySet<Token> = new Set(),
+): (Candidate & LocatedDate)[] {
   return listDates(note.clauses)
-    .filter(({ date, tokenIndex }) => date.futureDate >= recordedOn && !usedTokens.has(getToken(note.tokens, tokenIndex)))
+    .filter(
+      ({ date, tokenIndex }) =>
+        date.futureDate >= recordedOn && !usedTokens.has(getToken(note.tokens, tokenIndex)),
+    )
     .map((locatedDate) => ({ ...locatedDate, features: describeEventDate(note, locatedDate) }));
 }
 

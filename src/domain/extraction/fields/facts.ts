@@ -92,7 +92,12 @@ export function extractFacts(
   const factClauses = unusedClauses
     .filter((clause) => !introduction?.clauses.includes(clause) || introduction.isNameSubject)
     .filter((clause) => clause.tokens.some(({ isContent }) => isContent) && !isAboutSpeakerOnly(clause))
-    .filter((clause) => isFullStatement(clause) || isRejectedBirthday(clause) || computeScore(model, describeClause(note, clause)) > MIN_SCORE);
+    .filter(
+      (clause) =>
+        isFullStatement(clause) ||
+        isRejectedBirthday(clause) ||
+        computeScore(model, describeClause(note, clause)) > MIN_SCORE,
+    );
   return [
     ...(introduction ? listIntroductionFacts(introduction, isIntroductionUsed) : []),
     ...groupClauses(note, factClauses)

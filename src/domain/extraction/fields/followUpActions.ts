@@ -20,24 +20,37 @@ const SPEAKER_CUES = ["i", "me", "we", "must", "should", "gotta", "get"];
 /** "Need to", "said I'd", "remind me" and "make sure" lead up to the action. */
 function isLeadIn(token: Token, next: Token): boolean {
   if (next.word === "me" || next.word === "sure") return true;
-  return INTENTION_VERBS.has(token.word) && (next.word === "to" || next.word === "i" || token.wordClass === "SAY");
+  return (
+    INTENTION_VERBS.has(token.word) && (next.word === "to" || next.word === "i" || token.wordClass === "SAY")
+  );
 }
 
 function canStartAction({ tokens }: Clause, offset: number): boolean {
   const token = getToken(tokens, offset);
   const previous = getToken(tokens, offset - 1);
   const next = getToken(tokens, offset + 1);
-  if (!token.isContent) return (token.word === "do" || token.word === "have") && next.word !== "to" && next.word !== "not";
+  if (!token.isContent)
+    return (token.word === "do" || token.word === "have") && next.word !== "to" && next.word !== "not";
   if (token.separator === "-" || COPULAS.has(next.word) || isLeadIn(token, next)) return false;
-  if (token.word !== token.lemma) return token.word === "promised" || (token.word.endsWith("ing") && tokens.some(({ word }) => word === "i"));
-  if (offset === 0) return !NON_VERB_TAGS.includes(token.tag) || !next.isContent && next.word !== ".";
-  return isVerb(token) || token.wordClass === "CONTACT" || previous.word === "to" || (AUXILIARIES.has(previous.word) && !COPULAS.has(previous.word));
+  if (token.word !== token.lemma)
+    return (
+      token.word === "promised" || (token.word.endsWith("ing") && tokens.some(({ word }) => word === "i"))
+    );
+  if (offset === 0) return !NON_VERB_TAGS.includes(token.tag) || (!next.isContent && next.word !== ".");
+  return (
+    isVerb(token) ||
+    token.wordClass === "CONTACT" ||
+    previous.word === "to" ||
+    (AUXILIARIES.has(previous.word) && !COPULAS.has(previous.word))
+  );
 }
 
 /** A clause about "she" can still hold a task: "she asked me to call". */
 function canHoldAction({ tokens }: Clause): boolean {
   if (!["she", "they"].includes(getToken(tokens, 0).term)) return true;
-  return tokens.some(({ word, wordClass }) => SPEAKER_CUES.includes(word) || wordClass === "CONTACT" || wordClass === "INTEND");
+  return tokens.some(
+    ({ word, wordClass }) => SPEAKER_CUES.includes(word) || wordClass === "CONTACT" || wordClass === "INTEND",
+  );
 }
 
 function describeAction(note: Note, clause: Clause, offset: number): Features {
@@ -51,11 +64,24 @@ function describeAction(note: Note, clause: Clause, offset: number): Features {
   const link = getToken(note.tokens, clause.start - 1).word;
   const mentionsPerson = rest.some(({ term }) => term === "her" || term === NAME_WORD || term === "she");
   const leadTerms = lead.slice(-3).map(({ term }) => term);
-  const isCommitment = form === "base" && matchPhraseBefore(lead, lead.length, COMMITMENT_PHRASES) > 0 && !lead.some(({ word }) => NEGATIONS.has(word));
+  const isCommitment =
+    form === "base" &&
+    matchPhraseBefore(lead, lead.length, COMMITMENT_PHRASES) > 0 &&
+    !lead.some(({ word }) => NEGATIONS.has(word));
   const isImperative = form === "base" && lead.length === 0 && (isVerb(verb) || verb.wordClass === "CONTACT");
   const dateForm = clause.tokens.find(({ date }) => date)?.date?.form;
   const conjunct = form === "base" && link !== "." ? (previous?.tokens.slice(0, 5) ?? []) : [];
-  const bareIndicators = lead.length > 0 ? [] : [`bare=${verb.term}`, `bareIsLast=${clause.index === note.clauses.length - 1}`, `bare=${form} ${verb.tag}`, `bare=${form} ${link} ${subject}`, `bareRight=${form} ${getToken(rest, 0).tag}`, ...describeTagPairs(`${link}Previous`, conjunct)];
+  const bareIndicators =
+    lead.length > 0
+      ? []
+      : [
+          `bare=${verb.term}`,
+          `bareIsLast=${clause.index === note.clauses.length - 1}`,
+          `bare=${form} ${verb.tag}`,
+          `bare=${form} ${link} ${subject}`,
+          `bareRight=${form} ${getToken(rest, 0).tag}`,
+          ...describeTagPairs(`${link}Previous`, conjunct),
+        ];
   return {
     indicators: [
       "bias",
@@ -88,5 +114,10 @@ export function listActions(note: Note, clause: Clause): Action[] {
   if (!canHoldAction(clause)) return [];
   return [...clause.tokens.keys()]
     .filter((offset) => canStartAction(clause, offset))
-    .map((offset) => ({ clause, start: clause.start + offset, tokens: clause.tokens.slice(offset), features: describeAction(note, clause, offset) }));
+    .map((offset) => ({
+      clause,
+      start: clause.start + offset,
+      tokens: clause.tokens.slice(offset),
+      features: describeAction(note, clause, offset),
+    }));
 }

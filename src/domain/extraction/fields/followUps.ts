@@ -4,7 +4,13 @@ import type { CalendarDate } from "../../dates/calendarDate";
 import type { Extraction } from "../extraction";
 import { describeClasses } from "../model/clauseFeatures";
 import { describeContext, describeTagPairs } from "../model/contextFeatures";
-import { type Candidate, type Features, type LinearModel, type Models, selectBestCandidate } from "../model/linearModel";
+import {
+  type Candidate,
+  type Features,
+  type LinearModel,
+  type Models,
+  selectBestCandidate,
+} from "../model/linearModel";
 import type { Note } from "../text/splitClauses";
 import { getToken, matchPhrase } from "../text/token";
 import { BACK_REFERENCE_PHRASES } from "../vocabulary/chipWords";
@@ -66,9 +72,7 @@ export function findTasks(note: Note, model: LinearModel): Task[] {
   return tasks;
 }
 
-function describeDueDate(note: Note, task: Task,
-  { date, tokenIndex, clause }: LocatedDate,
-): Features {
+function describeDueDate(note: Note, task: Task, { date, tokenIndex, clause }: LocatedDate): Features {
   const isContinuation = task.continuations.some((action) => action.clause === clause);
   const relation = isContinuation ? "continuation" : String(clause.index - task.action.clause.index);
   const isOwn = isContinuation || clause === task.action.clause;
@@ -80,7 +84,7 @@ function describeDueDate(note: Note, task: Task,
         `subject=${clause.subject}`,
         `sameSentence=${clause.sentenceIndex === task.action.clause.sentenceIndex}`,
         `hasOwnDate=${task.action.tokens.some((token) => token.date)}`,
-        
+
         `actionEnd=${task.action.tokens.at(-1)?.tag} ${tokenIndex > task.action.start}`,
         ...describeClasses("clause", clause.tokens),
         ...describeTagPairs("clause", clause.tokens),
@@ -108,7 +112,7 @@ export function listDueDateCandidates(
   const ownDates = listDates([task.action, ...task.continuations].map(({ clause }) => clause));
   return (ownDates.length > 0 ? ownDates : listDates(note.clauses.slice(firstIndex, lastIndex + 1)))
     .filter(({ date }) => date.futureDate >= recordedOn)
-.filter(({ clause }) => !tasks.some((other) => other !== task && other.action.clause === clause))
+    .filter(({ clause }) => !tasks.some((other) => other !== task && other.action.clause === clause))
     .map((locatedDate) => ({ ...locatedDate, features: describeDueDate(note, task, locatedDate) }));
 }
 

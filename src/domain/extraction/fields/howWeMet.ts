@@ -90,11 +90,18 @@ function namesSetting({ isContent, partOfSpeech, tag, wordClass }: Token): boole
   return isContent && partOfSpeech !== "ADJ" && tag !== "VERBed" && wordClass !== "TALK";
 }
 
-function describeSetting(tokens: readonly Token[], clause: Clause, nameIndex: number, isFirstMeeting: boolean): string[] {
+function describeSetting(
+  tokens: readonly Token[],
+  clause: Clause,
+  nameIndex: number,
+  isFirstMeeting: boolean,
+): string[] {
   const opener = getToken(tokens, 0);
   const kind = startsSetting(opener) ? opener.word : "bare";
   const content = tokens.filter(({ isContent }) => isContent);
-  const venueClass = content.find(({ wordClass }) => wordClass === "GATHERING" || wordClass === "VENUE")?.wordClass;
+  const venueClass = content.find(
+    ({ wordClass }) => wordClass === "GATHERING" || wordClass === "VENUE",
+  )?.wordClass;
   return [
     `kind=${kind} ${venueClass}`,
     `firstMeeting=${isFirstMeeting} ${kind}`,
@@ -115,7 +122,14 @@ export function listSettingCandidates(note: Note): SettingCandidate[] {
     if (!tokens.some(namesSetting)) return [];
     const { indicators, vectors } = describeClause(note, clause);
     const features = {
-      indicators: [...indicators, ...describeContext(note.tokens, clause), ...describeWordPairs("word", clause.tokens), ...describeTagPairs("word", clause.tokens), ...openingIndicators, ...describeSetting(tokens, clause, nameIndex, isFirstMeeting)],
+      indicators: [
+        ...indicators,
+        ...describeContext(note.tokens, clause),
+        ...describeWordPairs("word", clause.tokens),
+        ...describeTagPairs("word", clause.tokens),
+        ...openingIndicators,
+        ...describeSetting(tokens, clause, nameIndex, isFirstMeeting),
+      ],
       vectors: { ...vectors, setting: getPhraseVector(tokens.filter(({ isContent }) => isContent)) },
     };
     return [{ clause, tokens, features }];

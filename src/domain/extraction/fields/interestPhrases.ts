@@ -105,4 +105,3 @@ export function listPhrases(note: Note): Phrase[] {
   }
   return phrases;
 }
-

@@ -57,7 +57,7 @@ export function describePhrase(note: Note, phrase: Phrase): Features {
       `isNegated=${frame.some(({ word }) => NEGATIONS.has(word))}`,
       `isDenied=${[...frame, ...tokens].some(isDenial)}`,
       `cueBefore=${POSITIVE_CLASSES.includes(governor.wordClass) && !frame.some(isDenial)} ${getToken(note.tokens, phrase.start - 1).tag}`,
-`isExcluded=${subject === "thirdParty" || subject === "speaker" || frame.some(isDenial)}`,
+      `isExcluded=${subject === "thirdParty" || subject === "speaker" || frame.some(isDenial)}`,
       `hasCue=${[governor, beforeGovernor].some(({ wordClass, word }) => POSITIVE_CLASSES.includes(wordClass) || word === "into") && !frame.some(isDenial)} ${subject}`,
       `governor=${governor.lemma}`,
       `governors=${beforeGovernor.lemma} ${governor.lemma}`,
@@ -119,7 +119,10 @@ function formatInterest(note: Note, start: number, tokens: readonly Token[]): st
 
 export function extractInterests(note: Note, models: Models): Detail<string>[] {
   const phrases = listPhrases(note)
-    .filter((phrase) => computeScore(models.interestPrefilter, describePhraseBriefly(note, phrase)) > MIN_PREFILTER_SCORE)
+    .filter(
+      (phrase) =>
+        computeScore(models.interestPrefilter, describePhraseBriefly(note, phrase)) > MIN_PREFILTER_SCORE,
+    )
     .filter((phrase) => computeScore(models.interest, describePhrase(note, phrase)) > MIN_SCORE);
   return groupPhrases(note, phrases).map(({ start, tokens, clause }) => ({
     value: formatInterest(note, start, tokens),

@@ -35,7 +35,11 @@ function getGrammaticalRole(tokens: readonly Token[], { start, end }: Span): str
   if (matchPhrase(tokens, isPunctuation(next) ? end + 1 : end, TRAILING_NAMING_PHRASES) > 0) return "named";
   if (matchPhraseBefore(tokens, start, NAMING_PHRASES) > 0) {
     const bearer = tokens.slice(Math.max(start - 4, 0), start);
-    return bearer.some(({ wordClass, word }) => wordClass === "PET" || wordClass === "RELATIVE" || word === "baby") ? "otherNamed" : "named";
+    return bearer.some(
+      ({ wordClass, word }) => wordClass === "PET" || wordClass === "RELATIVE" || word === "baby",
+    )
+      ? "otherNamed"
+      : "named";
   }
   const governor =
     previous.word === "to" || previous.word === "into" ? getToken(tokens, start - 2) : previous;

@@ -1,8 +1,4 @@
-import {
-  describeWords,
-  getSizeBand,
-  joinTags,
-} from "./contextFeatures";
+import { describeWords, getSizeBand, joinTags } from "./contextFeatures";
 import { getWordVector } from "./lexicon";
 import type { Features } from "./linearModel";
 import type { Clause, Note } from "../text/splitClauses";
@@ -35,7 +31,6 @@ export function describeClause(note: Note, clause: Clause): Features {
       ...describeClasses("previous", previous?.tokens),
       `between=${getToken(note.tokens, clause.start - 1).tag} ${getToken(note.tokens, clause.end).tag}`,
       ...describeWords("word", tokens),
-      
     ],
     vectors: { last: getWordVector(contentTokens.at(-1)?.word) },
   };

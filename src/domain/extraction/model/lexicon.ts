@@ -1,4 +1,3 @@
-
 import { computeMeanVector, decodeVector, type Vector } from "./vectors";
 import table from "./wordVectors.json";
 

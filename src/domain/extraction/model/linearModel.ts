@@ -25,7 +25,8 @@ type ModelName =
   | "event"
   | "eventClause"
   | "trip"
-  | "interestPrefilter" | "interest"
+  | "interestPrefilter"
+  | "interest"
   | "howWeMet"
   | "fact";
 
@@ -35,8 +36,8 @@ export type Models = Record<ModelName, LinearModel>;
 export function computeScore(model: LinearModel, { indicators, vectors }: Features): number {
   let score = 0;
   for (let index = 0; index < indicators.length; index++) {
- score += model.indicatorWeights.get(indicators[index] ?? "") ?? 0;
-}
+    score += model.indicatorWeights.get(indicators[index] ?? "") ?? 0;
+  }
   for (const name in vectors)
     score += computeDotProduct(vectors[name] ?? [], model.vectorWeights[name] ?? []);
   return score;

@@ -18,7 +18,8 @@ export function computeMeanVector(vectors: readonly Vector[]): Vector {
   const weight = 1 / vectors.length;
   const mean = new Array<number>(vectors.find(({ length }) => length > 0)?.length ?? 0).fill(0);
   for (const vector of vectors) {
-    for (let index = vector.length - 1; index >= 0; index--) mean[index] = (mean[index] ?? 0) + (vector[index] ?? 0) * weight;
+    for (let index = vector.length - 1; index >= 0; index--)
+      mean[index] = (mean[index] ?? 0) + (vector[index] ?? 0) * weight;
   }
   return mean;
 }

@@ -21,7 +21,9 @@ function simplifyText(text: string): string {
   return text
     .replace(/[^ -~]/g, (character) => (/[\p{L}\p{M}]/u.test(character) ? "e" : " "))
     .replace(/\bi\b/g, "I")
-    .split(" ").map((run) => (run.length > MAX_RUN_LENGTH ? " ".repeat(run.length) : run)).join(" ");
+    .split(" ")
+    .map((run) => (run.length > MAX_RUN_LENGTH ? " ".repeat(run.length) : run))
+    .join(" ");
 }
 
 /** True for a word of wink-nlp's dictionary, which lists most names only with a capital. */
@@ -34,7 +36,9 @@ export function isDictionaryWord(word: string): boolean {
  * Masking such words keeps a result independent of the notes before it.
  */
 function maskUnknownProperNouns(text: string): string {
-  return text.replace(/\b[a-z]*[A-Z][A-Za-z]{2,}\b(?!'t)/g, (word) => isDictionaryWord(word.toLowerCase()) ? word : "Q".padEnd(word.length, "q"));
+  return text.replace(/\b[a-z]*[A-Z][A-Za-z]{2,}\b(?!'t)/g, (word) =>
+    isDictionaryWord(word.toLowerCase()) ? word : "Q".padEnd(word.length, "q"),
+  );
 }
 
 /** Returns the analysis of each word of `text` by its start offset. */

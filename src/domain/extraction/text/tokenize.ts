@@ -16,7 +16,10 @@ const WORD_PATTERN =
 const SENTENCE_MARKS = ".!?;\n";
 const CLAUSE_MARKS = ",:()…—–";
 const PUNCTUATION_MARKS = `${SENTENCE_MARKS}${CLAUSE_MARKS}-`;
-const TOKEN_PATTERN = new RegExp(`${WORD_PATTERN.source}|[${SENTENCE_MARKS}${CLAUSE_MARKS}]|(?<= )-+(?= )`, "gu");
+const TOKEN_PATTERN = new RegExp(
+  `${WORD_PATTERN.source}|[${SENTENCE_MARKS}${CLAUSE_MARKS}]|(?<= )-+(?= )`,
+  "gu",
+);
 const CLITIC_PATTERN = /(?:n't|'(?:s|ll|m|re|ve|d))$/i;
 const INFLECTIONS = ["ing", "ed", "s"];
 const GENDERLESS_TERMS = new Map(
@@ -100,9 +103,9 @@ export function tokenize(transcript: string): Token[] {
   const analyses = tagPartsOfSpeech(source);
   const tokens: Token[] = [];
   let end = 0;
-for (const text of source.match(TOKEN_PATTERN) ?? []) {
-const start = source.indexOf(text, end);
-end = start + text.length;
+  for (const text of source.match(TOKEN_PATTERN) ?? []) {
+    const start = source.indexOf(text, end);
+    end = start + text.length;
     const previous = getToken(tokens, tokens.length - 1);
     if (!PUNCTUATION_MARKS.includes(text.charAt(0))) {
       tokens.push(...createWordTokens(text, start, getSeparator(source, start), analyses));

@@ -8,7 +8,8 @@ import {
   COPULAS,
   FEMININE_PRONOUNS,
   MASCULINE_PRONOUNS,
-  POSSESSIVES, PREPOSITIONS,
+  POSSESSIVES,
+  PREPOSITIONS,
 } from "../vocabulary/grammarWords";
 import type { WordClass } from "../vocabulary/wordClasses";
 
@@ -47,7 +48,11 @@ function readOwnedSubject(tokens: readonly Token[], index: number, owner: Subjec
     return "thirdParty";
   // "His boy" and "her Kayleigh" are relatives, while "the guy" is the person.
   const head = getToken(phrase, length - 1);
-  if (getToken(phrase, 1).word === "one" && ["little", "wee", "young", "small"].includes(getToken(phrase, 0).word)) return "thirdParty";
+  if (
+    getToken(phrase, 1).word === "one" &&
+    ["little", "wee", "young", "small"].includes(getToken(phrase, 0).word)
+  )
+    return "thirdParty";
   const isRelative =
     head.word === "ex" ||
     head.wordClass === "HUMAN" ||
