@@ -27,6 +27,8 @@ const manifestSchema = headerSchema.extend({
   partNumber: z.int().positive(),
   partCount: z.int().positive().max(10_000),
   settings: backupSettingsSchema,
+  /** The deleted people who still have notes. Without a tombstone, such a note is not offered for reassignment. */
+  deletedPersonIds: z.array(z.guid()).default([]),
   recordPaths: z.array(z.string()),
   mediaPaths: z.array(z.string()),
 });

@@ -2,12 +2,11 @@ import { groupBy, uniq } from "es-toolkit";
 
 import type { CalendarDate } from "../dates/calendarDate";
 import type { DateFormatter } from "../dates/dateFormatter";
-import type { Person, RecordByType, RecordType, Reminder, TypedRecord } from "../records/records";
+import type { Person, RecordByType, RecordType, TypedRecord } from "../records/records";
+import { isEventReminder } from "../reminders/isEventReminder";
 import { joinCaptionParts } from "../text/formatText";
 
 const UNASSIGNED_KEY = "unassigned";
-/** The other kinds repeat a birthday or follow-up, or have no text. */
-const LISTED_REMINDER_KINDS: Reminder["kind"][] = ["trip", "milestone", "custom"];
 
 function selectRecords<Type extends RecordType>(
   records: readonly TypedRecord[],
@@ -43,7 +42,7 @@ function formatChildren(children: readonly TypedRecord[]): string[] {
       joinCaptionParts([text, dueDate, done && "done"]),
     ),
     Reminders: selectRecords(children, "reminder")
-      .filter(({ kind }) => LISTED_REMINDER_KINDS.includes(kind))
+      .filter(isEventReminder)
       .map(({ eventDate, title }) => `${eventDate}: ${title}`)
       .sort(),
     Notes: selectRecords(children, "note")

@@ -71,13 +71,13 @@ function remapReferences({ record }: TypedRecord, newIds: ReadonlyMap<string, st
 /** A local record's references change as an ordinary edit, so that the change reaches other devices. */
 function linkToNewIds(
   local: TypedRecord,
-  backup: TypedRecord,
+  backup: TypedRecord | null,
   newIds: ReadonlyMap<string, string>,
   timestamp: number,
 ): TypedRecord {
   let changes = remapReferences(local, newIds);
-  if (local.type === "person" && backup.type === "person") {
-    // Deleting a group can remove its id from its members, so only the backup knows them.
+  if (local.type === "person" && backup?.type === "person") {
+    // A restored group also regains the members that it had at the time of the backup.
     const restoredGroupIds = backup.record.groupIds.filter((id) => newIds.has(id));
     const groupIds = uniq([...local.record.groupIds, ...restoredGroupIds]);
     changes = { groupIds: groupIds.map((id) => newIds.get(id) ?? id) };
@@ -113,6 +113,14 @@ export function planRestore(
     const result = merged ? linkToNewIds(merged, backup, newIds, timestamp) : remapIds(backup, finalIds);
     if (result !== localRecord) plan.recordsToStore.push(result);
     plan.resultsByBackupId.set(backup.record.id, result);
+  }
+
+  // A record that is newer than the backup can refer to a restored one too.
+  const plannedIds = new Set(finalIds.values());
+  for (const [id, localRecord] of local.recordsById) {
+    if (plannedIds.has(id)) continue;
+    const result = linkToNewIds(localRecord, null, newIds, timestamp);
+    if (result !== localRecord) plan.recordsToStore.push(result);
   }
   return plan;
 }

@@ -1,3 +1,5 @@
+import { uniq } from "es-toolkit";
+
 import { type BackupSettings, backupSettingsSchema } from "@/domain/backup/archiveFormat";
 import { type BackupPart, splitIntoParts } from "@/domain/backup/splitIntoParts";
 import { getMediaFile } from "@/domain/records/mediaFiles";
@@ -6,6 +8,7 @@ import type { TypedRecord } from "@/domain/records/records";
 import { hasMediaFile } from "./localMedia";
 import { readAllRecords } from "./localRecords";
 import { confirmOwner } from "../appLock/confirmOwner";
+import { listUnassignedNotes } from "../notes/unassignedNotes";
 import type { ServiceContext } from "../serviceContext";
 import { getSettings } from "../settings/settings";
 
@@ -18,6 +21,7 @@ export interface BackupSnapshot {
   backupId: string;
   createdAt: Date;
   settings: BackupSettings;
+  deletedPersonIds: string[];
   parts: BackupPart[];
 }
 
@@ -48,6 +52,7 @@ export async function prepareBackup(
     backupId: context.idGenerator.generateId(),
     createdAt: context.clock.now(),
     settings: backupSettingsSchema.parse(await getSettings(context)),
+    deletedPersonIds: uniq((await listUnassignedNotes(context)).map(({ personId }) => personId)),
     parts: splitIntoParts(records, await findMediaOwners(context, records, options)),
   };
 }

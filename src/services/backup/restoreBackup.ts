@@ -31,12 +31,18 @@ const RECORDS_PROGRESS_SHARE = 0.6;
 /** One transaction, so a failure stores no record. */
 function restoreRecords(
   context: ServiceContext,
-  { records }: VerifiedBackup,
+  { records, deletedPersonIds }: VerifiedBackup,
   { includeDeleted }: RestoreChoices,
   reportProgress: ProgressReporter,
 ): Promise<RestorePlan> {
   return writeRecords(context, async (transaction) => {
-    const plan = planRestore(records, await readLocalState(transaction.db), {
+    const local = await readLocalState(transaction.db);
+    // This only adds tombstones: a restore never removes a person whom this device holds.
+    await transaction.remove(
+      deletedPersonIds.filter((id) => !local.recordsById.has(id) && !local.deletedIds.has(id)),
+    );
+
+    const plan = planRestore(records, local, {
       includeDeleted,
       generateId: () => context.idGenerator.generateId(),
       timestamp: transaction.now.getTime(),

@@ -89,7 +89,7 @@ async function readMedia(context: ServiceContext, mediaOwners: TypedRecord[]): P
 
 async function collectFiles(
   context: ServiceContext,
-  { backupId, createdAt, settings, parts }: BackupSnapshot,
+  { backupId, createdAt, settings, deletedPersonIds, parts }: BackupSnapshot,
   partNumber: number,
   reportProgress: ProgressReporter,
 ): Promise<ArchiveFiles> {
@@ -105,6 +105,7 @@ async function collectFiles(
     partNumber,
     partCount: parts.length,
     settings,
+    deletedPersonIds,
     recordPaths: [...recordFiles.keys()],
     mediaPaths: [...mediaFiles.keys()],
   };

@@ -17,6 +17,7 @@ export interface VerifiedBackup {
   backupId: string;
   createdAt: Date;
   settings: BackupSettings;
+  deletedPersonIds: string[];
   records: TypedRecord[];
   contents: BackupContents;
   partCount: number;
@@ -46,6 +47,7 @@ function combineArchives(archives: VerifiedArchive[]): VerifiedBackup {
     backupId: manifest.backupId,
     createdAt: new Date(manifest.createdAt),
     settings: manifest.settings,
+    deletedPersonIds: manifest.deletedPersonIds,
     records,
     contents: countContents(records, mediaOwners),
     partCount: manifest.partCount,
