@@ -1,5 +1,8 @@
 import { getErrorMessage } from "@/domain/errors";
 import { getAudioFileName } from "@/domain/records/mediaFiles";
+import { listUnassignedNotes } from "@/services/notes/unassignedNotes";
+import { deletePerson } from "@/services/people/deletePerson";
+import { getPersonDetail } from "@/services/people/personDetail";
 import { type PersonFields, updatePersonFields } from "@/services/people/personWrites";
 import { writeRecords } from "@/services/records/writeRecords";
 import { getSettings, updateSettings } from "@/services/settings/settings";
@@ -14,8 +17,9 @@ import {
   removeRecords,
   restoreFiles,
 } from "./backupTestSupport";
-import { createTestServices, type TestServices } from "../support/createTestServices";
-import { createTestPerson } from "../support/testRecords";
+import { createTestAdapters } from "../support/createTestAdapters";
+import { createTestServices, startTestServices, type TestServices } from "../support/createTestServices";
+import { createTestNote, createTestPerson } from "../support/testRecords";
 
 async function createBackedUpServices() {
   const populated = await createPopulatedServices();
@@ -243,6 +247,30 @@ describe("deleted records", () => {
     });
   });
 
+  test("a restored group gets back a member who joined after the backup", async () => {
+    const { services, files, tomas } = await createBackedUpServices();
+    await createTestPerson(services, { name: "Piet", groupIds: tomas.groupIds });
+    await removeRecords(services, tomas.groupIds);
+
+    await restoreFiles(services, files, { includeDeleted: true });
+
+    const [group] = await listRecords(services, "group");
+    expect(await findPerson(services, "Piet")).toMatchObject({ groupIds: [group?.id] });
+  });
+
+  test("a restored person has their group, photo and birthday reminder", async () => {
+    const { services, files, lena } = await createBackedUpServices();
+    await deletePerson(services, lena.id);
+
+    await restoreFiles(services, files, { includeDeleted: true });
+
+    expect(await getPersonDetail(services, (await findPerson(services, lena.name))!.id)).toMatchObject({
+      groups: [{ name: "Climbing" }],
+      photos: [{ sizeBytes: 3 }],
+      scheduledReminders: [{ kind: "followup" }, { kind: "birthday" }],
+    });
+  });
+
   test("a restored group gets its members back", async () => {
     const { services, files, tomas } = await createBackedUpServices();
     await removeRecords(services, tomas.groupIds);
@@ -252,6 +280,46 @@ describe("deleted records", () => {
 
     const [group] = await listRecords(services, "group");
     expect(await findPerson(services, "Tomás")).toMatchObject({ groupIds: [group?.id] });
+  });
+});
+
+describe("a new device", () => {
+  test("offers a note whose person was deleted for reassignment", async () => {
+    const { services, lena } = await createPopulatedServices();
+    await deletePerson(services, lena.id);
+    const note = await createTestNote(services, { personId: lena.id });
+    const target = await createTestServices();
+
+    await restoreFiles(target, await createBackupFiles(services));
+
+    expect(await listUnassignedNotes(target)).toEqual([note]);
+  });
+
+  test("keeps its copy of a person whom the backup lists as deleted", async () => {
+    const { services, files, lena } = await createBackedUpServices();
+    const target = await createTestServices();
+    await restoreFiles(target, files);
+    await removeRecords(services, [lena.id]);
+
+    await restoreFiles(target, await createBackupFiles(services));
+
+    expect(await findPerson(target, lena.name)).toEqual(lena);
+  });
+
+  test("that restores and deletes all data before its first sync does not empty the drive", async () => {
+    const { services, files } = await createBackedUpServices();
+    services.cloudStore.setMode("available");
+    await services.sync.syncNow();
+    const adapters = createTestAdapters();
+    Object.assign(adapters.cloudStore, { files: services.cloudStore.files, mode: "unavailable" });
+    const target = await startTestServices(adapters);
+    await restoreFiles(target, files);
+    await deleteAllData(target, "DELETE");
+
+    target.cloudStore.setMode("available");
+    await target.sync.syncNow();
+
+    expect(await readContent(target)).toEqual(await readContent(services));
   });
 });
 

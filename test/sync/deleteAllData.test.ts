@@ -167,6 +167,20 @@ test("a record that was never downloaded is deleted although its device's clock 
   expect(await listPersonNames(otherDevice)).toEqual([]);
 });
 
+test("a record that another device creates while the tombstones are uploading is spared", async () => {
+  const device = await createSyncedData(await startDevice());
+  const otherDevice = await startDevice(device);
+  device.cloudStore.mode = "uploading";
+  await deleteAllAndSync(device);
+  advanceClock(device, 20_000);
+  advanceClock(otherDevice, 20_000);
+
+  await createTestPerson(otherDevice, { name: "Noor" });
+  await syncInOrder(otherDevice, device, otherDevice);
+
+  expect(await listPersonNames(otherDevice)).toEqual(["Noor"]);
+});
+
 test("local data is deleted without waiting for an unresponsive drive", async () => {
   const device = await createSyncedData(await startDevice());
   device.cloudStore.mode = "timeout";

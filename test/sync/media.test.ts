@@ -1,6 +1,9 @@
 import { getAudioFileName } from "@/domain/records/mediaFiles";
+import { saveNote } from "@/services/notes/saveNote";
+import { updateSettings } from "@/services/settings/settings";
 
 import { deleteRecord, startDevice, syncInOrder, TEST_AUDIO } from "./syncTestSupport";
+import { createReviewDraft } from "../support/testDrafts";
 import { createTestNote, createTestPerson } from "../support/testRecords";
 
 /** Device A has uploaded a recording that device B has not downloaded yet. */
@@ -94,4 +97,25 @@ test("a download onto a full device is reported", async () => {
   await deviceB.sync.syncNow();
 
   expect(await deviceB.sync.getStatus()).toMatchObject({ state: "error", problem: "deviceFull" });
+});
+
+test("a draft is not uploaded", async () => {
+  const device = await startDevice();
+  await createReviewDraft(device, { candidateName: "Lena" });
+
+  await device.sync.syncNow();
+
+  expect([...device.cloudStore.files.keys()]).toEqual([]);
+});
+
+test("with keepAudio off, a recording that Save could not delete is not uploaded", async () => {
+  const device = await startDevice();
+  await updateSettings(device, { keepAudio: false });
+  const draftId = await createReviewDraft(device, { candidateName: "Lena" });
+  jest.spyOn(device.fileStore, "remove").mockRejectedValue(new Error("EBUSY"));
+  await saveNote(device, draftId);
+
+  await device.sync.syncNow();
+
+  expect(device.cloudStore.files.has(getAudioFileName(draftId))).toBe(false);
 });

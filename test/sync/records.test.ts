@@ -1,9 +1,10 @@
 import { millisecondsInDay, millisecondsInWeek } from "date-fns/constants";
 import { sql } from "drizzle-orm";
 
-import { facts, notes } from "@/services/database/schema/recordTables";
+import { facts } from "@/services/database/schema/recordTables";
 import { insertMissingFacts } from "@/services/facts/factWrites";
 import { findOrInsertGroups } from "@/services/groups/groupWrites";
+import { listUnassignedNotes } from "@/services/notes/unassignedNotes";
 import { writeRecords } from "@/services/records/writeRecords";
 
 import {
@@ -17,17 +18,11 @@ import {
   readCloudText,
   resetCallCounts,
   startDevice,
+  startDevicesWithPiet,
   syncInOrder,
   TEST_AUDIO,
 } from "./syncTestSupport";
-import { createTestNote, createTestPerson } from "../support/testRecords";
-
-async function startDevicesWithPiet() {
-  const deviceA = await startDevice();
-  const piet = await createTestPerson(deviceA, { name: "Piet" });
-  await deviceA.sync.syncNow();
-  return { deviceA, deviceB: await startDevice(deviceA), piet };
-}
+import { createTestNote } from "../support/testRecords";
 
 function upgradeSchemaVersion(text: string) {
   return text.replace('"schemaVersion":1', '"schemaVersion":2');
@@ -97,7 +92,7 @@ test("a deletion wins over a later edit", async () => {
   expect(readCloudText(deviceB)).not.toContain("Piet");
 });
 
-test("a note added offline for a deleted person is kept for reassignment", async () => {
+test("a note added offline for a deleted person is offered for reassignment", async () => {
   const { deviceA, deviceB, piet } = await startDevicesWithPiet();
   await deleteRecord(deviceA, piet.id);
   advanceClock(deviceB, millisecondsInDay);
@@ -105,7 +100,7 @@ test("a note added offline for a deleted person is kept for reassignment", async
 
   await syncInOrder(deviceA, deviceB, deviceA);
 
-  expect(await deviceA.database.read((db) => db.select().from(notes))).toEqual([note]);
+  expect(await listUnassignedNotes(deviceA)).toEqual([note]);
 });
 
 test("a birthday survives a stale device that adds a group and an interest", async () => {

@@ -5,6 +5,7 @@ import { writeRecords } from "@/services/records/writeRecords";
 
 import { createTestAdapters } from "../support/createTestAdapters";
 import { startTestServices, type TestServices } from "../support/createTestServices";
+import { createTestPerson } from "../support/testRecords";
 
 export const TEST_AUDIO = Uint8Array.from([1, 2, 3, 4, 5, 6]);
 
@@ -15,6 +16,13 @@ export async function startDevice(otherDevice?: TestServices) {
   const device = await startTestServices(adapters);
   await device.sync.syncNow();
   return device;
+}
+
+export async function startDevicesWithPiet() {
+  const deviceA = await startDevice();
+  const piet = await createTestPerson(deviceA, { name: "Piet" });
+  await deviceA.sync.syncNow();
+  return { deviceA, deviceB: await startDevice(deviceA), piet };
 }
 
 export async function syncInOrder(...devices: TestServices[]) {

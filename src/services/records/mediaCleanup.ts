@@ -1,8 +1,7 @@
 import { getMediaFile, getRecordIdOfFile } from "@/domain/records/mediaFiles";
 import type { TypedRecord } from "@/domain/records/records";
 
-import { isOneOf } from "../database/bulkQueries";
-import { deletedIds } from "../database/schema/syncTables";
+import { findDeletedIds } from "./readRecords";
 import type { ServiceContext } from "../serviceContext";
 
 export async function removeMediaFiles(
@@ -17,14 +16,8 @@ export async function removeMediaFiles(
 /** Removes the local files that remain when the app stops between a deletion's commit and its cleanup. */
 export async function removeMediaFilesOfDeletedIds({ database, fileStore }: ServiceContext): Promise<void> {
   const fileNames = await fileStore.listNames();
-  const rows = await database.read((db) =>
-    db
-      .select()
-      .from(deletedIds)
-      .where(isOneOf(deletedIds.id, fileNames.map(getRecordIdOfFile))),
-  );
-  const ids = new Set(rows.map(({ id }) => id));
+  const deletedIds = await database.read((db) => findDeletedIds(db, fileNames.map(getRecordIdOfFile)));
   for (const fileName of fileNames) {
-    if (ids.has(getRecordIdOfFile(fileName))) await fileStore.remove(fileName);
+    if (deletedIds.has(getRecordIdOfFile(fileName))) await fileStore.remove(fileName);
   }
 }

@@ -4,6 +4,7 @@ import { RECORD_TYPES, type RecordByType, type RecordType, type TypedRecord } fr
 import { isOneOf } from "../database/bulkQueries";
 import type { QueryRunner } from "../database/database";
 import { recordTables } from "../database/schema/recordTables";
+import { deletedIds } from "../database/schema/syncTables";
 
 export async function findRecords<Type extends RecordType>(
   db: QueryRunner,
@@ -36,4 +37,10 @@ export async function findTypedRecords(
     for (const record of await findRecords(db, type, ids)) typedRecords.push({ type, record } as TypedRecord);
   }
   return typedRecords;
+}
+
+/** Returns those of `ids` that have a tombstone. */
+export async function findDeletedIds(db: QueryRunner, ids: readonly string[]): Promise<Set<string>> {
+  const rows = await db.select().from(deletedIds).where(isOneOf(deletedIds.id, ids));
+  return new Set(rows.map(({ id }) => id));
 }

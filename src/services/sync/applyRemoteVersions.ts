@@ -9,10 +9,10 @@ import {
 } from "@/domain/sync/resolveRecordFile";
 
 import type { SyncPass } from "./syncPass";
-import { findDeletedIds, markFilesVerified } from "./verifiedFiles";
+import { markFilesVerified } from "./verifiedFiles";
 import type { QueryRunner } from "../database/database";
 import { verifiedFiles } from "../database/schema/syncTables";
-import { findTypedRecords } from "../records/readRecords";
+import { findDeletedIds, findTypedRecords } from "../records/readRecords";
 import { writeRecords } from "../records/writeRecords";
 
 export interface RemoteVersion {

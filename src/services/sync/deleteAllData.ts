@@ -12,9 +12,16 @@ import type { RecordTransaction } from "../records/recordTransaction";
 import { writeRecords } from "../records/writeRecords";
 import type { ServiceContext } from "../serviceContext";
 import type { SyncServices } from "./syncEngine";
+import type { QueryRunner } from "../database/database";
+import { deletedIds } from "../database/schema/syncTables";
+import { removeAllNotifications } from "../reminders/removeAllNotifications";
 
 const INCOMPLETE_CLEANUP_MESSAGE =
   "Your people and notes are deleted, but some files or notifications remain. Please try again.";
+
+async function hasCloudCopy(db: QueryRunner): Promise<boolean> {
+  return (await readSyncState(db)).location !== null;
+}
 
 async function eraseDatabaseContent(transaction: RecordTransaction): Promise<void> {
   const { db, now } = transaction;
@@ -27,9 +34,18 @@ async function eraseDatabaseContent(transaction: RecordTransaction): Promise<voi
   await db.delete(notificationLog);
   await clearContactLinks(db);
 
-  // A device that never had a location has no cloud copy, and must not empty a drive that it connects later.
-  const { location } = await readSyncState(db);
-  if (location) await updateSyncState(db, { deleteAllRequestedAt: now.getTime(), isUpToDate: false });
+  if (await hasCloudCopy(db)) {
+    await updateSyncState(db, {
+      deleteAllRequestedAt: now.getTime(),
+      hasListedSinceDeleteAll: false,
+      isUpToDate: false,
+    });
+  }
+}
+
+/** Restored records keep their ids, so their tombstones would delete them from a drive that is connected later. */
+async function clearTombstonesIfNeverSynced(db: QueryRunner): Promise<void> {
+  if (!(await hasCloudCopy(db))) await db.delete(deletedIds);
 }
 
 async function removeFilesAndNotifications({
@@ -40,8 +56,7 @@ async function removeFilesAndNotifications({
   try {
     await database.truncateJournal();
     for (const name of await fileStore.listNames()) await fileStore.remove(name);
-    for (const id of await scheduler.listScheduledIds()) await scheduler.cancel(id);
-    await scheduler.dismissDelivered();
+    await removeAllNotifications(scheduler);
   } catch (cause) {
     throw new UserFacingError(INCOMPLETE_CLEANUP_MESSAGE, { cause });
   }
@@ -58,6 +73,8 @@ export async function deleteAllData(services: SyncServices, confirmation: string
   await services.sync.runExclusive(async () => {
     await writeRecords(services, eraseDatabaseContent);
     await removeFilesAndNotifications(services);
+    // Last, because the launch cleanup finds leftover files by their tombstones.
+    await services.database.transaction(clearTombstonesIfNeverSynced);
   });
   return true;
 }

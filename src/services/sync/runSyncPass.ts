@@ -1,47 +1,21 @@
-import { millisecondsInHour, millisecondsInMinute, millisecondsInWeek } from "date-fns/constants";
+import { millisecondsInWeek } from "date-fns/constants";
 
-import { type CloudFile, createCloudListing, getCloudFileId } from "@/domain/sync/cloudFiles";
+import { type CloudFile, createCloudListing } from "@/domain/sync/cloudFiles";
 
 import { createCloudSession } from "./cloudSession";
+import { deleteUnknownIds } from "./deleteUnknownIds";
 import { createPassResult, isPassComplete, type PassResult, recordFailure } from "./passResult";
 import { checkSyncLocation } from "./syncLocation";
 import { removeCloudFilesOfDeletedIds, syncMediaFiles } from "./syncMediaFiles";
 import type { PassOptions, SyncPass } from "./syncPass";
 import { syncRecordFiles } from "./syncRecordFiles";
 import { readSyncState, updateSyncState } from "./syncState";
-import {
-  clearVerifiedFiles,
-  findUnknownIds,
-  findUnverifiedRecordIds,
-  invalidateChangedFiles,
-} from "./verifiedFiles";
+import { clearVerifiedFiles, findUnverifiedRecordIds, invalidateChangedFiles } from "./verifiedFiles";
 import { verifiedFiles, verifiedMediaFiles } from "../database/schema/syncTables";
-import { writeRecords } from "../records/writeRecords";
 import type { ServiceContext } from "../serviceContext";
 
 /** Modification times can be too coarse to reveal a change, so every file is compared again at this interval. */
 const FULL_COMPARISON_INTERVAL_MS = millisecondsInWeek;
-/** Within this time of "Delete all data", no timestamp from another device's clock can spare a file. */
-const IMMEDIATE_DELETE_ALL_WINDOW_MS = millisecondsInMinute;
-/** A drive may round a modification time down by this much. */
-const MODIFICATION_TIME_TOLERANCE_MS = millisecondsInHour;
-
-function isModifiedBefore({ modifiedAt }: CloudFile, timestamp: number): boolean {
-  return modifiedAt > 0 && modifiedAt + MODIFICATION_TIME_TOLERANCE_MS <= timestamp;
-}
-
-/** Extends a pending "Delete all data" to the listed files that this device never downloaded. */
-async function deleteUnknownIds(pass: SyncPass, files: readonly CloudFile[]): Promise<void> {
-  const { context, deleteAllRequestedAt: requestedAt } = pass;
-  if (requestedAt === null) return;
-  const isImmediate = Math.abs(context.clock.now().getTime() - requestedAt) < IMMEDIATE_DELETE_ALL_WINDOW_MS;
-  const ids = files.filter((file) => isImmediate || isModifiedBefore(file, requestedAt)).map(getCloudFileId);
-  await writeRecords(
-    context,
-    async (transaction) => transaction.remove(await findUnknownIds(transaction.db, ids)),
-    "syncedRecords",
-  );
-}
 
 function findWaitingRecordIds({ context, listing }: SyncPass): Promise<string[]> {
   const now = context.clock.now().getTime();

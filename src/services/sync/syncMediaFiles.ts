@@ -2,10 +2,10 @@ import { getMediaFile, getRecordIdOfFile, type MediaFile } from "@/domain/record
 import { type CloudFile, getCloudFileId } from "@/domain/sync/cloudFiles";
 
 import { processBatches, processFiles, type SyncPass } from "./syncPass";
-import { findDeletedIds, findUnverifiedMediaIds, markFilesVerified } from "./verifiedFiles";
+import { findUnverifiedMediaIds, markFilesVerified } from "./verifiedFiles";
 import { verifiedMediaFiles } from "../database/schema/syncTables";
 import { removeMediaFiles } from "../records/mediaCleanup";
-import { findTypedRecords } from "../records/readRecords";
+import { findDeletedIds, findTypedRecords } from "../records/readRecords";
 
 /** Small, because screens learn of downloaded files once per batch. */
 const MEDIA_BATCH_SIZE = 40;

@@ -9,7 +9,7 @@ import {
 
 import { applyRemoteVersions, type CloudUpdate, type RemoteVersion } from "./applyRemoteVersions";
 import { processBatches, processFiles, type SyncPass } from "./syncPass";
-import { findDeletedIds } from "./verifiedFiles";
+import { findDeletedIds } from "../records/readRecords";
 
 function parseFileBytes(id: string, bytes: Uint8Array): RecordFile {
   const content = parseRecordFile(new TextDecoder().decode(bytes));

@@ -15,6 +15,8 @@ const syncStateSchema = z.object({
   lastSyncedAt: z.int().nullable().default(null),
   verifiedFilesClearedAt: z.int().default(0),
   deleteAllRequestedAt: z.int().nullable().default(null),
+  /** Whether a pass has listed the drive since `deleteAllRequestedAt`. */
+  hasListedSinceDeleteAll: z.boolean().default(false),
 });
 
 export type SyncState = z.infer<typeof syncStateSchema>;

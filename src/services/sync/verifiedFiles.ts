@@ -2,7 +2,7 @@ import { type SQL, sql } from "drizzle-orm";
 
 import { type CloudFile, getCloudFileId } from "@/domain/sync/cloudFiles";
 
-import { isOneOf, upsertRows } from "../database/bulkQueries";
+import { upsertRows } from "../database/bulkQueries";
 import type { QueryRunner } from "../database/database";
 import { notes, photos, recordTables } from "../database/schema/recordTables";
 import { deletedIds, verifiedFiles, verifiedMediaFiles } from "../database/schema/syncTables";
@@ -84,9 +84,4 @@ export function findUnknownIds(db: QueryRunner, ids: readonly string[]): Promise
     db,
     sql`SELECT value FROM json_each(${JSON.stringify(ids)}) EXCEPT SELECT id FROM (${LOCAL_IDS_QUERY})`,
   );
-}
-
-export async function findDeletedIds(db: QueryRunner, ids: readonly string[]): Promise<Set<string>> {
-  const rows = await db.select().from(deletedIds).where(isOneOf(deletedIds.id, ids));
-  return new Set(rows.map(({ id }) => id));
 }
