@@ -3,7 +3,7 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { radii, sizes } from "@/theme/layout";
+import { radii, sizes, spacing } from "@/theme/layout";
 import { useTheme } from "@/theme/theme";
 
 import { GlassFill } from "../ui/GlassFill";
@@ -19,6 +19,8 @@ const TABS = [
   { routeName: "groups", label: "Groups", icon: "albums" },
   { routeName: "settings", label: "Settings", icon: "settings" },
 ] as const;
+
+const RECORD_BUTTON_RISE = 11;
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
@@ -74,8 +76,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 const styles = StyleSheet.create({
   container: {
     position: "absolute",
-    left: "4%",
-    right: "4%",
+    left: spacing.gap,
+    right: spacing.gap,
+    height: sizes.tabBar + RECORD_BUTTON_RISE,
     flexDirection: "row",
     alignItems: "flex-end",
     paddingHorizontal: 5,
@@ -100,9 +103,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   recordButton: {
-    width: sizes.recordButton,
-    height: sizes.recordButton,
-    marginBottom: 7,
+    width: "20%",
+    maxWidth: sizes.recordButton,
+    maxHeight: sizes.recordButton,
+    aspectRatio: 1,
+    alignSelf: "flex-start",
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.round,

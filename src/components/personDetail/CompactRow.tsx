@@ -21,7 +21,7 @@ export function CompactRow({ icon, text, color, onPress, ...touchableProps }: Co
       <View style={styles.icon}>
         <Icon name={icon} size={18} color="textSecondary" />
       </View>
-      <Text color={color} style={styles.text}>
+      <Text color={color} numberOfLines={6} style={styles.text}>
         {text}
       </Text>
     </Touchable>

@@ -39,6 +39,7 @@ function FollowUpRow({
         <Text
           variant="label"
           color={done ? "textSecondary" : "textPrimary"}
+          numberOfLines={4}
           style={[styles.text, done && styles.doneText]}
         >
           {text}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { getLastNoteDate, getPhotoId, type PersonDetail } from "@/domain/people/personDetail";
 import { formatLastSeen } from "@/domain/people/personDetailText";
-import { joinCaptionParts } from "@/domain/text/formatText";
+import { joinCaptionParts, truncateText } from "@/domain/text/formatText";
 import { useDateFormatter, useToday } from "@/state/dates";
 import { spacing } from "@/theme/layout";
 
@@ -21,6 +21,7 @@ interface PersonProfileProps {
 const AVATAR_SIZE = 78;
 /** A longer name would fill most of a small screen at the title's size. */
 const MAX_TITLE_NAME_LENGTH = 26;
+const MAX_HOW_WE_MET_LENGTH = 80;
 
 export function PersonProfile({ detail, onPressPhoto }: PersonProfileProps): ReactElement {
   const today = useToday();
@@ -29,7 +30,9 @@ export function PersonProfile({ detail, onPressPhoto }: PersonProfileProps): Rea
   const photoId = getPhotoId(detail);
   const lastNoteDate = getLastNoteDate(detail);
   const lastSeen = lastNoteDate && formatLastSeen(lastNoteDate, today, formatter);
-  const caption = upperFirst(joinCaptionParts([person.howWeMet, lastSeen]));
+  const caption = upperFirst(
+    joinCaptionParts([person.howWeMet && truncateText(person.howWeMet, MAX_HOW_WE_MET_LENGTH), lastSeen]),
+  );
 
   return (
     <View style={styles.profile}>
@@ -41,6 +44,7 @@ export function PersonProfile({ detail, onPressPhoto }: PersonProfileProps): Rea
           <Text
             variant={person.name.length > MAX_TITLE_NAME_LENGTH ? "heading" : "title"}
             role="heading"
+            numberOfLines={3}
             style={styles.name}
           >
             {person.name}

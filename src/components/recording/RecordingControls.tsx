@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import Animated, { ZoomIn } from "react-native-reanimated";
 
-import { radii, sizes, spacing } from "@/theme/layout";
+import { durationsMs, radii, sizes, spacing } from "@/theme/layout";
 import { useTheme } from "@/theme/theme";
 
 import { Icon, type IconName } from "../ui/Icon";
@@ -17,6 +18,7 @@ interface RecordingControlsProps {
 }
 
 const STOP_BUTTON_SIZE = 98;
+const STOP_BUTTON_ENTRANCE = ZoomIn.duration(durationsMs.medium);
 
 function LabelledControl({ children, ...props }: TouchableProps): ReactElement {
   return (
@@ -51,12 +53,15 @@ export function RecordingControls({
         <IconCircle icon="close" />
       </LabelledControl>
       <LabelledControl label="Stop" disabled={!isRecording} onPress={onStop}>
-        <View style={[styles.stopRing, { backgroundColor: colors.controlFill }]}>
+        <Animated.View
+          entering={STOP_BUTTON_ENTRANCE}
+          style={[styles.stopRing, { backgroundColor: colors.controlFill }]}
+        >
           <View style={styles.stopButton}>
             <PrimaryFill />
             <View style={[styles.stopSymbol, { backgroundColor: colors.onPrimary }]} />
           </View>
-        </View>
+        </Animated.View>
       </LabelledControl>
       <LabelledControl label="Type instead" onPress={onTypeInstead}>
         <IconCircle icon="create-outline" />

@@ -10,7 +10,7 @@ import {
   formatReminderTitle,
 } from "@/domain/reminders/reminderText";
 import type { ScheduledReminder } from "@/domain/reminders/scheduledReminder";
-import { joinCaptionParts } from "@/domain/text/formatText";
+import { joinCaptionParts, truncateText } from "@/domain/text/formatText";
 import { COMPLETION_DELAY_MS, type ReminderActions } from "@/hooks/reminders/useReminderActions";
 import { useDateFormatter, useToday } from "@/state/dates";
 import { durationsMs, radii, spacing } from "@/theme/layout";
@@ -37,13 +37,17 @@ interface ReminderSummaryProps {
   onPress(): void;
 }
 
+const MAX_NAME_LENGTH = 28;
 const FADE_DELAY_MS = COMPLETION_DELAY_MS - durationsMs.short;
 
 function ReminderSummary({ reminder, isDone, onPress }: ReminderSummaryProps): ReactElement {
   const today = useToday();
   const formatter = useDateFormatter();
   const title = formatReminderTitle(reminder, today);
-  const caption = joinCaptionParts([reminder.person.name, formatReminderDates(reminder, today, formatter)]);
+  const caption = joinCaptionParts([
+    truncateText(reminder.person.name, MAX_NAME_LENGTH),
+    formatReminderDates(reminder, today, formatter),
+  ]);
   const hasOverdueMark = isOverdue(reminder, today);
   return (
     <Touchable

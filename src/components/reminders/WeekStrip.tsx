@@ -59,9 +59,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     marginHorizontal: spacing.screenMargin,
     marginTop: spacing.gap,
-    padding: 6,
+    padding: 4,
     borderRadius: radii.tile,
   },
-  day: { flex: 1, alignItems: "center", paddingVertical: 7, borderRadius: radii.tile - 6 },
+  day: { flex: 1, alignItems: "center", paddingVertical: 9, borderRadius: radii.tile - 4 },
   dot: { width: 5, height: 5, marginTop: 1, borderRadius: radii.round },
 });

@@ -54,5 +54,5 @@ export function DetailChip({ detail, areRemindersPaused, onEdit, onRemove }: Det
 
 const styles = StyleSheet.create({
   container: { maxWidth: "100%", alignItems: "flex-start" },
-  caption: { paddingHorizontal: 13, paddingBottom: 3 },
+  caption: { marginTop: -2, paddingHorizontal: 13, paddingBottom: 3 },
 });

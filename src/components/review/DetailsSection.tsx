@@ -58,9 +58,9 @@ export function DetailsSection({ review: { draft, subject, details } }: { review
         subject?.type !== "existing" && !details.some((detail) => isSameDetail(detail, suggestion)),
     );
 
-  function renderRow(kind: DetailKind): ReactElement {
+  function renderRow(kind: DetailKind, rowIndex: number): ReactElement {
     return (
-      <DetailKindRow key={kind} kind={kind}>
+      <DetailKindRow key={kind} kind={kind} rowIndex={rowIndex}>
         {details
           .filter((detail) => detail.kind === kind)
           .map((detail, index) => (

@@ -34,7 +34,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant={titleVariant} color={isDestructive ? "danger" : "textPrimary"}>
+        <Text variant={titleVariant} color={isDestructive ? "danger" : "textPrimary"} numberOfLines={4}>
           {title}
         </Text>
         {Boolean(caption) && (

@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import { sizes, spacing } from "@/theme/layout";
 
-import { Screen, ScreenFooter, useScreenInsets } from "./Screen";
+import { Screen, useScreenInsets } from "./Screen";
 import { ScrollViewport, TOP_FADE_HEIGHT } from "./ScrollViewport";
+import { StickyFooter } from "./StickyFooter";
 
 interface ScrollScreenProps {
   header?: ReactNode;
@@ -41,11 +42,7 @@ export function ScrollScreen({
           {children}
         </KeyboardAwareScrollView>
       </ScrollViewport>
-      {footer && (
-        <KeyboardStickyView offset={{ opened: bottom - spacing.gap }}>
-          <ScreenFooter>{footer}</ScreenFooter>
-        </KeyboardStickyView>
-      )}
+      {footer && <StickyFooter>{footer}</StickyFooter>}
     </Screen>
   );
 }

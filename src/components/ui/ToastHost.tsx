@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.cardPadding,
     borderRadius: radii.tile,
   },
-  message: { flexShrink: 1, paddingVertical: 14 },
+  message: { flexShrink: 1, marginVertical: 14 },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -1,6 +1,9 @@
 import type { CalendarDate } from "../dates/calendarDate";
 import type { DateFormatter } from "../dates/dateFormatter";
 import type { Person } from "../records/records";
+import { truncateText } from "../text/formatText";
+
+const MAX_HOW_WE_MET_LENGTH = 44;
 
 /** What lists and pickers show of a person. */
 export interface PersonSummary extends Pick<
@@ -17,5 +20,5 @@ export function formatPersonCaption(
   { formatDate }: DateFormatter,
 ): string {
   const lastNote = lastNoteDate ? `Last note ${formatDate(lastNoteDate)}` : "No notes yet";
-  return howWeMet ? `${howWeMet}\n${lastNote}` : lastNote;
+  return howWeMet ? `${truncateText(howWeMet, MAX_HOW_WE_MET_LENGTH)}\n${lastNote}` : lastNote;
 }

@@ -13,3 +13,9 @@ export function formatList(items: readonly string[]): string {
 export function joinCaptionParts(parts: readonly (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(" · ");
 }
+
+/** Shortens `text` to `maxLength` code points, where the text after it in the same line must stay visible. */
+export function truncateText(text: string, maxLength: number): string {
+  const characters = Array.from(text);
+  return characters.length <= maxLength ? text : `${characters.slice(0, maxLength).join("").trimEnd()}…`;
+}

@@ -2,6 +2,7 @@ import type { CalendarDate } from "@/domain/dates/calendarDate";
 import type { Reminder } from "@/domain/records/records";
 import { formatReminderHeadline } from "@/domain/reminders/reminderText";
 import type { ScheduledReminder } from "@/domain/reminders/scheduledReminder";
+import { truncateText } from "@/domain/text/formatText";
 import { useDateFormatter, useToday } from "@/state/dates";
 import { useRestoreReminder } from "@/state/reminders";
 import { useShowToast } from "@/state/toasts";
@@ -11,6 +12,8 @@ interface ReminderToasts {
   showCompletedToast(reminder: ScheduledReminder, previous: Reminder): void;
   showSnoozedToast(snoozeDate: CalendarDate, previous: Reminder): void;
 }
+
+const MAX_TITLE_LENGTH = 36;
 
 export function useReminderToasts(): ReminderToasts {
   const today = useToday();
@@ -24,7 +27,10 @@ export function useReminderToasts(): ReminderToasts {
 
   return {
     showCompletedToast: (reminder, previous) =>
-      showUndoToast(`Done: ${reminder.title || formatReminderHeadline(reminder, today)}`, previous),
+      showUndoToast(
+        `Done: ${truncateText(reminder.title || formatReminderHeadline(reminder, today), MAX_TITLE_LENGTH)}`,
+        previous,
+      ),
     showSnoozedToast: (snoozeDate, previous) =>
       showUndoToast(`Snoozed until ${formatWeekdayDate(snoozeDate)}`, previous),
   };
