@@ -1,3 +1,5 @@
+import { delay } from "es-toolkit";
+
 import type { Contact, ContactSource } from "@/services/interfaces/contactSource";
 
 import type { FakePermission } from "./fakePermission";
@@ -13,6 +15,7 @@ export interface FakeContactSource extends ContactSource {
   /** Lists only the first three contacts. */
   isAccessLimited: boolean;
   isListingFailing: boolean;
+  readDelayMs: number;
 }
 
 export function createFakeContactSource(permission: FakePermission): FakeContactSource {
@@ -23,7 +26,9 @@ export function createFakeContactSource(permission: FakePermission): FakeContact
     unreadableCount: 0,
     isAccessLimited: false,
     isListingFailing: false,
+    readDelayMs: 0,
     async listContacts() {
+      if (source.readDelayMs > 0) await delay(source.readDelayMs);
       const { contacts, unreadableCount, isAccessLimited, isListingFailing } = source;
       if (isListingFailing) throw new Error("Simulated failure: isListingFailing=true");
       return {
@@ -33,6 +38,7 @@ export function createFakeContactSource(permission: FakePermission): FakeContact
       };
     },
     async readPhoto(photoUri) {
+      if (source.readDelayMs > 0) await delay(source.readDelayMs);
       const bytes = source.photos.get(photoUri);
       if (!bytes) throw new Error(`Unreadable photo: photoUri=${photoUri}`);
       return bytes;

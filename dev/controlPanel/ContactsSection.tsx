@@ -3,6 +3,11 @@ import type { ReactElement } from "react";
 import { configureFake, Section, type SectionProps, Toggle } from "./controls";
 import { generateContacts, SAMPLE_CONTACTS } from "../sampleData/sampleContacts";
 
+const SLOW_ADDRESS_BOOK = {
+  contacts: SAMPLE_CONTACTS.map((contact) => ({ ...contact, photoUri: contact.id })),
+  readDelayMs: 4000,
+};
+
 export function ContactsSection({ services: { contactSource } }: SectionProps): ReactElement {
   return (
     <Section title="Address book">
@@ -14,6 +19,9 @@ export function ContactsSection({ services: { contactSource } }: SectionProps): 
           2,000 contacts
         </button>
         <button onClick={() => configureFake(contactSource, { contacts: [] })}>No contacts</button>
+        <button onClick={() => configureFake(contactSource, SLOW_ADDRESS_BOOK)}>
+          Slow, with unreadable photos
+        </button>
       </div>
       <Toggle
         label="Limited access"

@@ -1,7 +1,8 @@
 import { completeOnboarding } from "@/services/settings/onboarding";
 import { type ReactElement, useState } from "react";
 
-import { Section, type SectionProps } from "./controls";
+import { configureFake, Section, type SectionProps, Toggle } from "./controls";
+import { restartWithFailingDatabase, statementFaults } from "../preview/databaseFaults";
 import { addUnassignedNote } from "../sampleData/addUnassignedNote";
 import { loadSamplePeople } from "../sampleData/loadSamplePeople";
 import { withLongestTexts } from "../sampleData/longestTexts";
@@ -24,7 +25,13 @@ export function DataSection({ services }: SectionProps): ReactElement {
           Load with longest texts
         </button>
         <button onClick={() => addUnassignedNote(services)}>Receive a note for a deleted person</button>
+        <button onClick={restartWithFailingDatabase}>Restart with a failing database</button>
       </div>
+      <Toggle
+        label="Database fails"
+        isOn={statementFaults.isFailing}
+        onChange={(isFailing) => configureFake(statementFaults, { isFailing })}
+      />
       <p>{status}</p>
     </Section>
   );

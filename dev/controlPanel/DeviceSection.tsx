@@ -42,6 +42,11 @@ export function DeviceSection({ services }: SectionProps): ReactElement {
         isOn={appLifecycle.getState() === "background"}
         onChange={(isOn) => appLifecycle.setState(isOn ? "background" : "active")}
       />
+      <Toggle
+        label="App switcher open"
+        isOn={appLifecycle.getState() === "inactive"}
+        onChange={(isOn) => appLifecycle.setState(isOn ? "inactive" : "active")}
+      />
       <label>
         Airplane mode
         <input type="checkbox" onChange={(event) => network.setOnline(!event.target.checked)} />

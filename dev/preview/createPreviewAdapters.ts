@@ -1,10 +1,10 @@
 import { idGenerator } from "@/platform/idGenerator";
-import { openSqlConnection } from "@/platform/sqlConnection";
 import { createOnDeviceExtractor } from "@/services/extraction/createOnDeviceExtractor";
 import type { Adapters } from "@/services/interfaces/adapters";
 import type { Services } from "@/services/startServices";
 
 import { downloadArchive, pickBrowserArchives } from "./browserArchives";
+import { openPreviewSqlConnection } from "./databaseFaults";
 import { PersistentMap } from "./PersistentMap";
 import { pickBrowserPhoto } from "./pickBrowserPhoto";
 import { createFakeAdapters, type FakeAdapters } from "../createFakeAdapters";
@@ -40,6 +40,6 @@ export function createPreviewAdapters(): FakeAdapters & Adapters {
     extractor: createOnDeviceExtractor(),
     idGenerator,
     logger: { logError: (operation, error) => console.info(`${operation} failed`, error) },
-    openSqlConnection,
+    openSqlConnection: openPreviewSqlConnection,
   };
 }

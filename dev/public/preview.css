@@ -17,6 +17,9 @@ body {
   height: 100dvh;
   overflow: clip;
 }
+#root input {
+  text-overflow: ellipsis;
+}
 /* The browser would scroll a sheet's container to a field that gains focus while the sheet slides in. */
 [role="dialog"] > div {
   overflow: clip !important;

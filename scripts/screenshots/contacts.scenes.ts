@@ -39,4 +39,13 @@ scene("contacts", async ({ app, controlPanel, openScene, capture }) => {
   await app.getByRole("button", { name: "Bring in contacts" }).click();
   await app.getByText("No contacts to bring in").waitFor();
   await capture("contacts-empty");
+
+  await controlPanel.getByRole("button", { name: /^Slow/ }).click();
+  await app.getByRole("button", { name: "Back", exact: true }).click();
+  await app.getByRole("button", { name: "Bring in contacts" }).click();
+  await capture("contacts-loading");
+  await app.getByRole("button", { name: "Select all" }).click();
+  await app.getByRole("button", { name: /^Bring in \d+ people/ }).click();
+  await app.getByRole("button", { name: "Bring them in" }).click();
+  await capture("contacts-progress");
 });

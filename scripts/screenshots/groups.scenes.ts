@@ -19,6 +19,8 @@ scene("groups", async ({ app, openScene, capture }) => {
   await app.getByRole("button", { name: "Add or remove people" }).click();
   await app.getByRole("checkbox", { name: /^Amara/ }).click();
   await capture("group-members");
+  await app.getByRole("button", { name: "Back" }).click();
+  await capture("unsaved-changes");
 });
 
 scene("no groups", async ({ app, openScene, capture }) => {

@@ -40,6 +40,7 @@ scene("keep in touch", async ({ app, openScene, capture }) => {
   await openScene("sample");
   await app.getByRole("tab", { name: "Reminders" }).click();
   await app.getByRole("button", { name: /^Overdue/ }).click();
+  await app.getByRole("button", { name: "More", exact: true }).click();
   await app.getByRole("button", { name: /Keep in touch/ }).click();
   await capture("reminder-keep-in-touch");
 });

@@ -25,6 +25,8 @@ scene("settings", async ({ app, controlPanel, openScene, capture }) => {
   await controlPanel.getByLabel("Unlock method").selectOption("faceId");
   await app.getByRole("switch", { name: "Lock with Face ID" }).click();
   await app.getByRole("switch", { name: "Lock with Face ID", checked: true }).waitFor();
+  await controlPanel.getByLabel("App switcher open").check();
+  await capture("app-switcher-cover");
   await controlPanel.getByLabel("App in background").check();
   await app.getByRole("button", { name: "Unlock with Face ID" }).waitFor();
   await capture("app-lock");

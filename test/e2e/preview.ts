@@ -36,7 +36,8 @@ export const test = base.extend<PreviewFixtures>({
     const errors: string[] = [];
     page.on("pageerror", (error) => errors.push(String(error.stack)));
     page.on("console", (message) => {
-      if (message.type() === "error") errors.push(message.text());
+      if (message.type() === "error" && !message.text().includes("Simulated failure"))
+        errors.push(message.text());
     });
 
     await provide(async ({ isFreshInstall = false, sampleData } = {}) => {
