@@ -11,6 +11,7 @@ scene("screen fails to load", async ({ page, app, controlPanel, openScene, captu
   await openScene("empty");
   // A development build covers the app with Expo's report of each caught error.
   await page.addStyleTag({ content: "#error-overlay, #error-toast { display: none !important }" });
+  await app.getByRole("button", { name: "Add manually" }).waitFor();
   await controlPanel.getByLabel("Database fails").check();
   await app.getByRole("tab", { name: "Groups" }).click();
   await app.getByRole("button", { name: "Try again" }).waitFor();

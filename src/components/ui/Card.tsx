@@ -22,7 +22,7 @@ export function TouchableCard({ style, ...props }: TouchableProps): ReactElement
   return <Touchable style={[useCardStyle(), style]} {...props} />;
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   const { colors } = useTheme();
   return <View style={[styles.divider, { backgroundColor: colors.divider }]} />;
 }

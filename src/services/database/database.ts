@@ -1,4 +1,5 @@
 import { Mutex } from "async-mutex";
+import { DrizzleQueryError } from "drizzle-orm";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
 import { migrateDatabase } from "./migrateDatabase";
@@ -19,6 +20,18 @@ export interface Database {
   /** Empties the write-ahead log, which otherwise keeps copies of deleted rows. */
   truncateJournal(): Promise<void>;
   close(): Promise<void>;
+}
+
+/** drizzle's message lists the query's parameters, and React logs any error that reaches an error boundary. */
+async function runWithoutParametersInErrors<Result>(
+  db: QueryRunner,
+  task: (db: QueryRunner) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await task(db);
+  } catch (error) {
+    throw error instanceof DrizzleQueryError ? error.cause : error;
+  }
 }
 
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
@@ -44,8 +57,9 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   );
 
   return {
-    read: (task) => mutex.runExclusive(() => task(db)),
-    transaction: (task) => mutex.runExclusive(() => runTransaction(connection, () => task(db))),
+    read: (task) => mutex.runExclusive(() => runWithoutParametersInErrors(db, task)),
+    transaction: (task) =>
+      mutex.runExclusive(() => runTransaction(connection, () => runWithoutParametersInErrors(db, task))),
     truncateJournal: () =>
       mutex.runExclusive(() => connection.executeScript("PRAGMA wal_checkpoint(TRUNCATE)")),
     close: () => mutex.runExclusive(() => connection.close()),
