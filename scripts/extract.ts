@@ -2,13 +2,12 @@
 import { text } from "node:stream/consumers";
 import { z } from "zod";
 
-import { calendarDateSchema } from "@/domain/dates/calendarDate";
 import { createOnDeviceExtractor } from "@/services/extraction/createOnDeviceExtractor";
 
 import { parseJsonLines } from "./extraction/parseJsonLines";
 
 const inputSchema = z.object({
-  recordedOn: calendarDateSchema,
+  recordedOn: z.iso.date({ error: "expected a date as YYYY-MM-DD" }),
   transcript: z.string(),
   knownNames: z.array(z.string()).optional(),
   groupNames: z.array(z.string()).optional(),

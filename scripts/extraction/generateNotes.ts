@@ -68,12 +68,6 @@ function expandSection(name: string, grammar: Grammar, getRandom: () => number):
   return text.replace(/\{(\w+)\}/g, (_, section: string) => expandSection(section, grammar, getRandom));
 }
 
-/** Returns a function that expands the template section of the given name. */
-export function createTemplateExpander(getRandom: () => number): (name: string) => string {
-  const grammar = readGrammar();
-  return (name) => expandSection(name, grammar, getRandom);
-}
-
 function findLabelledTexts(text: string, label: string): string[] {
   return [...text.matchAll(LABEL_PATTERN)]
     .filter((match) => match[1] === label)
@@ -127,9 +121,9 @@ function formatTranscript(text: string): string {
 /** Facts are not labelled in generated notes. */
 export function generateNotes(count: number): LabelledNote[] {
   const getRandom = createRandom(1);
-  const expandTemplate = createTemplateExpander(getRandom);
+  const grammar = readGrammar();
   return Array.from({ length: count }, (_, index) => {
-    let text = expandTemplate("note");
+    let text = expandSection("note", grammar, getRandom);
     if (getRandom() < 0.6) text = text.replace(/\b([Hh]e) is\b/g, "$1's");
     if (getRandom() < 0.5)
       text = text

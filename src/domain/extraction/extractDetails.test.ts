@@ -56,6 +56,9 @@ describe("birthday", () => {
   test.each([
     ["Kofi turns 30 on Saturday.", { day: 16, month: 1, year: 1997 }],
     ["Kofi was born on may two nineteen ninety one.", { day: 2, month: 5, year: 1991 }],
+    ["Kofi is turning the big 5-0 on March 3rd.", { day: 3, month: 3, year: 1977 }],
+    ["Kofi's birthday is March 3rd, no, April.", { day: 3, month: 4 }],
+    ["Saw Kofi. We celebrated his birthday today but the real day is on Tuesday.", { day: 12, month: 1 }],
     ["Saw Kofi, his birthday was on Tuesday.", { day: 5, month: 1 }],
     ["Kofi's birthday is the 6th of December, no wait, the 16th.", { day: 16, month: 12 }],
   ])('is read from "%s"', (transcript, expectedBirthday) => {
@@ -65,6 +68,9 @@ describe("birthday", () => {
   test.each([
     ["it is someone else's", "Saw Kofi. His wife's birthday is June 3rd."],
     ["it is the speaker's", "Saw Kofi. I told him my birthday is June 3rd."],
+    ["only the party has a date", "Kofi's birthday party is on Saturday."],
+    ["the years are not an age", "Saw Kofi. He'll be two years sober on May 5th."],
+    ["the speaker is unsure", "Kofi's birthday is either the 4th or the 5th of May."],
     ["the day is unknown", "Kofi's birthday is in June."],
     ["the day does not exist", "Kofi's birthday is February 31st."],
   ])("is null when %s", (_, transcript) => {

@@ -68,6 +68,7 @@ function readDay(tokens: readonly Token[], index: number): Reading | null {
 }
 
 function readWeekday(tokens: readonly Token[], index: number): Reading | null {
+  if (["every", "each"].includes(getToken(tokens, index - 1).word)) return null;
   const isAmbiguous = AMBIGUOUS_WEEKDAYS.has(getToken(tokens, index).word);
   return isAmbiguous && !WEEKDAY_LEADS.has(getToken(tokens, index - 1).word)
     ? null
@@ -93,7 +94,7 @@ const SLOT_READERS: Record<string, ElementReader> = {
   YEAR: (tokens, index) =>
     toPart(
       "year",
-      readYear(tokens, [",", "of"].includes(getToken(tokens, index).word) ? index + 1 : index),
+      readYear(tokens, [",", "of", "in"].includes(getToken(tokens, index).word) ? index + 1 : index),
       2100,
     ),
   WEEKDAY: (tokens, index) => toPart("weekday", readWeekday(tokens, index), 7),

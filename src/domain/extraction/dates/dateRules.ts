@@ -78,6 +78,8 @@ const CALENDAR_RULES = [
       "the? DAY day? of? MONTH YEAR?",
       "MONTH the? DAY YEAR?",
       "the? ORDINAL_DAY in MONTH",
+      "the? ORDINAL_DAY , of MONTH YEAR?",
+      "MONTH , ORDINAL_DAY CLAUSE_END",
       "the? DAY to|till|until|through|and the? DAY of? MONTH YEAR?",
       "MONTH the? DAY to|till|until|through the? DAY YEAR?",
       "the ORDINAL_DAY of the MONTH_NUMBER YEAR?",
@@ -293,9 +295,10 @@ export const DATE_RULES = [
   ...MONTH_RULES,
 ];
 
-/** A bare number is a day only where it corrects a date. */
-export const CORRECTED_DAY_RULES = defineRules(
-  "dayOfMonth",
-  ["the? DAY PHRASE_END"],
-  ({ today, day, direction }) => findDayOfMonth(today, day, direction),
-);
+/** A bare number or month is a date only where it corrects one. */
+export const CORRECTION_RULES = [
+  ...defineRules("dayOfMonth", ["the? DAY PHRASE_END"], ({ today, day, direction }) =>
+    findDayOfMonth(today, day, direction),
+  ),
+  ...defineRules("month", ["of? MONTH"], (context) => resolvePartOfMonth(context, 1)),
+];

@@ -1,6 +1,6 @@
 import type { DateMention } from "./dateMention";
 import { type DateParts, matchDatePattern } from "./datePattern";
-import { CORRECTED_DAY_RULES, DATE_RULES, type DateRule } from "./dateRules";
+import { CORRECTION_RULES, DATE_RULES, type DateRule } from "./dateRules";
 import { parseWrittenDate } from "./parseWrittenDate";
 import type { Reading } from "./readNumbers";
 import type { CalendarDate } from "../../dates/calendarDate";
@@ -99,6 +99,7 @@ function readDate(tokens: readonly Token[], index: number, input: ExtractionInpu
 
 /** True after "May 14th, sorry,". */
 function endsInDateCorrection(markedTokens: readonly Token[]): boolean {
+  if (markedTokens.at(-1)?.word === "not") return false;
   let hasMarker = false;
   for (let index = markedTokens.length - 1; index >= markedTokens.length - MAX_CORRECTION_LENGTH; index--) {
     const { word, date } = getToken(markedTokens, index);
@@ -117,7 +118,7 @@ export function markDates(tokens: readonly Token[], input: ExtractionInput): Tok
     const reading =
       readDate(tokens, index, input) ??
       (endsInDateCorrection(markedTokens)
-        ? readSpokenDate(tokens, index, input.recordedOn, CORRECTED_DAY_RULES)
+        ? readSpokenDate(tokens, index, input.recordedOn, CORRECTION_RULES)
         : null);
     if (!reading) markedTokens.push(getToken(tokens, index));
     else if (!reading.value) markedTokens.push(...tokens.slice(index, reading.end));

@@ -9,11 +9,15 @@ import { createWordSet } from "../vocabulary/wordSet";
 const MAX_GAP_LENGTH = 10;
 const APOLOGIES = ["sorry", "wait", "pardon", "wrong"];
 const REJECTIONS = ["not", "not on", "not in", "instead of", "and not", "rather than"];
-const APPOSITION_WORDS = createWordSet(`, on so that 's is which well say like maybe probably yes yeah`);
+const APPOSITION_WORDS = createWordSet(
+  `, on so that 's is which well say like maybe probably yes yeah i think`,
+);
 const MAX_DAYS_APART = { month: 31, other: 7 };
 
-/** A bare day keeps the month of the date that it corrects: "May 15th, no, the 16th". */
+/** A bare day or month keeps the rest of the date that it corrects: "May 15th, no, the 16th". */
 function applyCorrection(mistake: DateMention, correction: DateMention): DateMention {
+  if (mistake.form === "calendar" && correction.form === "month")
+    return applyCorrection(correction, { ...mistake, form: "dayOfMonth" });
   if (correction.form !== "dayOfMonth" || (mistake.form !== "calendar" && mistake.form !== "month"))
     return correction;
   const { day } = getDateParts(correction.futureDate);

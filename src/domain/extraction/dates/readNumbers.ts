@@ -60,7 +60,7 @@ export function readYear(tokens: readonly Token[], index: number): Reading | nul
 }
 
 /** "In twenty years" describes a span of life, not a date. */
-const MAX_DURATION_DAYS = 5 * 365;
+const MAX_DURATION_DAYS = 3 * 365;
 const DAYS_PER_MONTH = 30;
 
 /** Reads "three", "a", "a couple of" or "a few". */

@@ -1,15 +1,21 @@
+import { isBirthdayCue, isSomeoneElses, readAge } from "./birthdayCues";
 import { type Detail, listDates, type LocatedDate } from "./detail";
 import { type CalendarDate, getDateParts } from "../../dates/calendarDate";
 import type { Birthday } from "../../people/birthday";
 import { validateBirthday } from "../../people/validateBirthday";
-import { readCardinal, readOrdinal, readYear } from "../dates/readNumbers";
+import { readCardinal, readYear } from "../dates/readNumbers";
 import { describeClasses } from "../model/clauseFeatures";
 import { describeContext, describeTagPairs, getSizeBand } from "../model/contextFeatures";
 import { type Candidate, type Features, type LinearModel, selectBestCandidate } from "../model/linearModel";
 import type { Note } from "../text/splitClauses";
-import { getToken, NAME_WORD, type Token } from "../text/token";
-import { DURATION_UNITS } from "../vocabulary/dateWords";
-import { createWordSet } from "../vocabulary/wordSet";
+import { getToken } from "../text/token";
+import {
+  AGE_VERBS,
+  CONTRAST_WORDS,
+  DOUBT_WORDS,
+  NEWBORN_WORDS,
+  PAST_TENSE_WORDS,
+} from "../vocabulary/birthdayWords";
 
 interface BirthdayCandidate extends Candidate, LocatedDate {
   /** The reading of `date` that fits the clause's tense. */
@@ -17,54 +23,11 @@ interface BirthdayCandidate extends Candidate, LocatedDate {
   cueIndex: number;
 }
 
-const AGE_VERBS = createWordSet(`turn turns turning turned be hits hitting makes becomes completes`);
-const PAST_TENSE_WORDS = createWordSet(`was turned had missed celebrated`);
-const NEWBORN_WORDS = createWordSet(
-  `baby grandbaby newborn pregnant expected expecting boy girl son daughter twins gave give gives giving`,
-);
+const ADULT_AGE = 18;
 const LOOKBACK_LENGTH = 24;
 const LOOKAHEAD_LENGTH = 9;
 /** A wrong birthday is worse than none. */
 const MIN_SCORE = 0.3;
-
-/** Reads the age in "turns 30", "she's 30 on Friday" or "her 30th is". */
-function readAge(tokens: readonly Token[], index: number): number | null {
-  const previous = getToken(tokens, index - 1);
-  const ordinal = previous.term === "her" || previous.word === "'s" ? readOrdinal(tokens, index) : null;
-  const cardinal =
-    AGE_VERBS.has(previous.word) || ["is", "'s", "was", "have"].includes(previous.word)
-      ? readCardinal(tokens, index)
-      : null;
-  const reading = ordinal ?? cardinal;
-  if (!reading || reading.value > 120) return null;
-  const next = getToken(tokens, reading.end);
-  const countsSomethingElse =
-    next.isContent && next.wordClass !== "BIRTHDAY" && DURATION_UNITS.get(next.word)?.monthCount !== 12;
-  return countsSomethingElse ? null : reading.value;
-}
-
-function isCue(tokens: readonly Token[], index: number): boolean {
-  const token = getToken(tokens, index);
-  if (token.word === "birth")
-    return getToken(tokens, index - 1).word === "of" || getToken(tokens, index + 1).word === "date";
-  return token.wordClass === "BIRTHDAY" || readAge(tokens, index) !== null;
-}
-
-/** True for "my birthday", "her son's birthday", "the birthday of Tom" and "her dad for his 80th". */
-function isSomeoneElses(tokens: readonly Token[], index: number): boolean {
-  const followsRelative =
-    getToken(tokens, index - 2).word === "for" &&
-    ["RELATIVE", "PARENT"].includes(getToken(tokens, index - 3).tag);
-  if (followsRelative || getToken(tokens, index).wordClass !== "BIRTHDAY") return followsRelative;
-  const previous = getToken(tokens, index - 1);
-  const hasOwnerBefore =
-    previous.word === "my" || (previous.word === "'s" && getToken(tokens, index - 2).isContent);
-  const hasOwnerAfter =
-    getToken(tokens, index + 1).word === "of" &&
-    getToken(tokens, index + 2).word !== NAME_WORD &&
-    !getToken(tokens, index + 2).date;
-  return hasOwnerBefore || hasOwnerAfter;
-}
 
 /** Returns the nearest index around `center` that satisfies `isMatch`, or -1. */
 function findNearestIndex(center: number, isMatch: (index: number) => boolean): number {
@@ -105,22 +68,48 @@ function describeBirthday(note: Note, { date, tokenIndex, clause }: LocatedDate,
   };
 }
 
+function isRuledOut(
+  { tokens, subjects, clauses }: Note,
+  { tokenIndex, clause }: LocatedDate,
+  cueIndex: number,
+): boolean {
+  if (clause.tokens.some(({ word }) => DOUBT_WORDS.has(word))) return true;
+  if (subjects[tokenIndex] === "thirdParty" && subjects[cueIndex] === "thirdParty") return true;
+  const isChildsAge = (readAge(tokens, cueIndex) ?? ADULT_AGE) < ADULT_AGE;
+  if (isChildsAge && clauses[clause.index - 1]?.subject === "thirdParty") return true;
+  return cueIndex >= clause.start && cueIndex < clause.end && isSomeoneElses(tokens, cueIndex);
+}
+
 /** Lists the dates that name one day and are near a word such as "birthday" or an age. */
 export function listBirthdayCandidates(note: Note): BirthdayCandidate[] {
   return listDates(note.clauses).flatMap((locatedDate) => {
-    const { date, tokenIndex, clause } = locatedDate;
+    const { date, tokenIndex } = locatedDate;
     if (date.form === "month" || date.form === "period" || date.isAmbiguous) return [];
-    const cueIndex = findNearestIndex(tokenIndex, (index) => isCue(note.tokens, index));
-    if (cueIndex === -1) return [];
-    if (cueIndex >= clause.start && cueIndex < clause.end && isSomeoneElses(note.tokens, cueIndex)) return [];
-    if (note.subjects[tokenIndex] === "thirdParty" && note.subjects[cueIndex] === "thirdParty") return [];
-    const occurrence = clause.tokens.some(({ word }) => PAST_TENSE_WORDS.has(word))
-      ? date.pastDate
-      : date.futureDate;
+    const cueIndex = findNearestIndex(tokenIndex, (index) => isBirthdayCue(note.tokens, index));
+    if (cueIndex === -1 || isRuledOut(note, locatedDate, cueIndex)) return [];
+    const statement = note.tokens.slice(
+      Math.max(Math.min(cueIndex - 3, tokenIndex), 0),
+      Math.max(cueIndex, tokenIndex),
+    );
+    const isPast =
+      statement.some(({ word }) => PAST_TENSE_WORDS.has(word)) &&
+      !statement.some(({ word }) => word === "is");
+    const occurrence = isPast ? date.pastDate : date.futureDate;
     return [
       { ...locatedDate, occurrence, cueIndex, features: describeBirthday(note, locatedDate, cueIndex) },
     ];
   });
+}
+
+/** True for "hers is April 9th" and "the real day is Tuesday". */
+function isContrasted({ clause }: BirthdayCandidate): boolean {
+  return (
+    clause.tokens.some(({ word }) => CONTRAST_WORDS.has(word)) &&
+    clause.tokens.every(
+      ({ isContent, word }) =>
+        !isContent || CONTRAST_WORDS.has(word) || ["birthday", "day", "date", "one"].includes(word),
+    )
+  );
 }
 
 /** "She's 34" states the age at the birthday only in the clause of the date. */
@@ -176,7 +165,9 @@ export function extractBirthday(
   model: LinearModel,
   recordedOn: CalendarDate,
 ): Detail<Birthday> | null {
-  const candidate = selectBestCandidate(model, listBirthdayCandidates(note), MIN_SCORE);
+  const candidates = listBirthdayCandidates(note);
+  const candidate =
+    candidates.slice(1).find(isContrasted) ?? selectBestCandidate(model, candidates, MIN_SCORE);
   if (!candidate) return null;
   const { day, month } = getDateParts(candidate.occurrence);
   const year = findBirthYear(note, candidate);

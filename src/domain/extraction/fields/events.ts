@@ -20,7 +20,7 @@ import {
   selectBestCandidate,
 } from "../model/linearModel";
 import type { Clause, Note } from "../text/splitClauses";
-import { getToken, isVerb, skipTokens, type Token } from "../text/token";
+import { getToken, isVerb, NAME_WORD, skipTokens, type Token } from "../text/token";
 import { EVENT_TITLES } from "../vocabulary/chipWords";
 import { NEGATIONS } from "../vocabulary/grammarWords";
 import { formatChip, removeDate, removeDiscourseWords, removePersonSubject } from "../wording/trimTokens";
@@ -162,6 +162,15 @@ function createEvent(note: Note, { date, clause }: LocatedDate, models: Models):
   return { value: { kind, text, date: date.futureDate }, source, clauses: [titleClause, clause] };
 }
 
+/** True for "her sister flies" and "Tom flies". A pronoun is too uncertain to rule an event out. */
+function belongsToThirdParty({ tokens, subjects }: Note, { tokenIndex, clause }: LocatedDate): boolean {
+  if (subjects[tokenIndex] !== "thirdParty" || subjects[clause.start - 1] === "thirdParty") return false;
+  return (
+    !clause.tokens.some(({ term }) => term === "she" || term === NAME_WORD) &&
+    tokens.some(({ word }) => word === NAME_WORD)
+  );
+}
+
 /** A date among `usedTokens` already belongs to the birthday or to a follow-up. */
 export function extractEvents(
   note: Note,
@@ -170,6 +179,7 @@ export function extractEvents(
   usedTokens: ReadonlySet<Token>,
 ): Detail<Event>[] {
   const events = listEventCandidates(note, recordedOn, usedTokens)
+    .filter((candidate) => !belongsToThirdParty(note, candidate))
     .filter(({ features }) => computeScore(models.event, features) > MIN_SCORE)
     .map((candidate) => createEvent(note, candidate, models));
   return uniqBy(events, ({ value }) => `${value.kind} ${value.date}`);

@@ -34,7 +34,8 @@ function canStartAction({ tokens }: Clause, offset: number): boolean {
   if (token.separator === "-" || COPULAS.has(next.word) || isLeadIn(token, next)) return false;
   if (token.word !== token.lemma)
     return (
-      token.word === "promised" || (token.word.endsWith("ing") && tokens.some(({ word }) => word === "i"))
+      (token.word === "promised" && next.term !== "she") ||
+      (token.word.endsWith("ing") && tokens.some(({ word }) => word === "i"))
     );
   if (offset === 0) return !NON_VERB_TAGS.includes(token.tag) || (!next.isContent && next.word !== ".");
   return (
@@ -50,6 +51,24 @@ function canHoldAction({ tokens }: Clause): boolean {
   if (!["she", "they"].includes(getToken(tokens, 0).term)) return true;
   return tokens.some(
     ({ word, wordClass }) => SPEAKER_CUES.includes(word) || wordClass === "CONTACT" || wordClass === "INTEND",
+  );
+}
+
+/** True for the person's own promise, and for a meeting told in the present tense: "today I meet Ana". */
+function isRuledOut(note: Note, clause: Clause, offset: number): boolean {
+  const lead = clause.tokens.slice(0, offset);
+  const followsCommitment = matchPhraseBefore(lead, offset, COMMITMENT_PHRASES) > 0;
+  if (followsCommitment)
+    return (
+      lead.slice(-3).some(({ term }) => term === "she") &&
+      !lead.slice(-3).some(({ word }) => word === "me" || word === "i")
+    );
+  const hasLaterDate = clause.tokens.some(({ date }) => date && date.form !== "today");
+  return (
+    getToken(clause.tokens, offset).word === "meet" &&
+    clause.sentenceIndex === 0 &&
+    getToken(lead, offset - 1).word !== "to" &&
+    !hasLaterDate
   );
 }
 
@@ -113,7 +132,7 @@ function describeAction(note: Note, clause: Clause, offset: number): Features {
 export function listActions(note: Note, clause: Clause): Action[] {
   if (!canHoldAction(clause)) return [];
   return [...clause.tokens.keys()]
-    .filter((offset) => canStartAction(clause, offset))
+    .filter((offset) => canStartAction(clause, offset) && !isRuledOut(note, clause, offset))
     .map((offset) => ({
       clause,
       start: clause.start + offset,

@@ -50,7 +50,9 @@ function createWordToken(
   separator: string,
   analysis: WordAnalysis = { partOfSpeech: "X", lemma: word },
 ): Token {
-  const { partOfSpeech, lemma } = analysis;
+  const { partOfSpeech } = analysis;
+  // wink-nlp keeps a word such as "pre-order" whole, so its lemma is not that of "pre".
+  const lemma = analysis.lemma.includes("-") ? word : analysis.lemma;
   const isContent = !FUNCTION_WORDS.has(word);
   const wordClass = isContent ? getWordClass(word, lemma) : null;
   const term = isContent ? word.replace(/\d+/g, "0") : (GENDERLESS_TERMS.get(word) ?? word);

@@ -61,6 +61,7 @@ export function formatAction(
       index <= 3 &&
       DEMONSTRATIVES.includes(token.word) &&
       next.isContent &&
+      next.tag !== "VERBed" &&
       !isVerb(getToken(resolved, index + 2));
     return isArticle ? { ...token, text: "the" } : token;
   });

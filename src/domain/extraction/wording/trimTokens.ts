@@ -1,5 +1,6 @@
 import { upperFirst } from "es-toolkit";
 
+import { readCardinal } from "../dates/readNumbers";
 import {
   getToken,
   isPunctuation,
@@ -84,6 +85,8 @@ function rewriteAuxiliary(predicate: readonly Token[]): readonly Token[] {
   if (first.word === "'s" && second.word === "been")
     return [{ ...second, text: "has been" }, ...predicate.slice(2)];
   if (first.text === "'d" && second.tag === "VERBed") return predicate.slice(1);
+  const isAge = PRESENT_COPULAS.includes(first.word) && readCardinal(predicate, 1)?.end === predicate.length;
+  if (isAge) return [{ ...second, text: "aged" }, ...predicate.slice(1)];
   if (PRESENT_COPULAS.includes(first.word))
     return predicate.slice(second.term === "a" && getToken(predicate, 2).isContent ? 2 : 1);
   return first.separator === "" ? [{ ...first, text: first.word }, ...predicate.slice(1)] : predicate;
