@@ -19,11 +19,9 @@ export function AddressBookLoading(): ReactElement {
   const { colors } = useTheme();
   return (
     <ScrollScreen header={<ContactsHeader />}>
-      <ActivityIndicator
-        aria-label="Reading your contacts"
-        color={colors.textSecondary}
-        style={styles.spinner}
-      />
+      <EmptyState icon="people-outline" title="Reading your contacts…">
+        <ActivityIndicator aria-label="Reading your contacts" color={colors.textSecondary} />
+      </EmptyState>
     </ScrollScreen>
   );
 }
@@ -71,6 +69,5 @@ export function ContactImportSummary({ result }: { result: ContactImportResult }
 }
 
 const styles = StyleSheet.create({
-  spinner: { flex: 1 },
   progress: { width: 220, paddingTop: spacing.gap },
 });
