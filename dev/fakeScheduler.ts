@@ -1,4 +1,3 @@
-
 import type { NotificationResponse, ScheduledNotification, Scheduler } from "@/services/interfaces/scheduler";
 import type { Clock } from "@/services/interfaces/system";
 import { sortBy } from "es-toolkit";

@@ -2,7 +2,6 @@ import type { ScheduledNotification } from "@/services/interfaces/scheduler";
 import { format } from "date-fns/format";
 import type { ReactElement } from "react";
 
-
 import { Section, type SectionProps } from "./controls";
 
 function NotificationItem({

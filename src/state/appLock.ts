@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { createContext, useSyncExternalStore } from "react";
 
 import type { LockStatus } from "@/domain/appLock/lockStatus";
-import type { AppLock } from "@/services/appLock/appLock";
+import type { LockController } from "@/services/appLock/lockController";
 import { setAppLockEnabled } from "@/services/appLock/setAppLockEnabled";
 import type { AuthenticationMethod } from "@/services/interfaces/authenticator";
 
@@ -10,14 +10,14 @@ import { useServices } from "./services";
 import { useRequiredContext } from "./useRequiredContext";
 import { type ServiceMutation, useServiceMutation } from "./useServiceMutation";
 
-export const AppLockContext = createContext<AppLock | null>(null);
+export const LockControllerContext = createContext<LockController | null>(null);
 
-export function useAppLock(): AppLock {
-  return useRequiredContext(AppLockContext, "AppLockProvider");
+export function useLockController(): LockController {
+  return useRequiredContext(LockControllerContext, "LockControllerProvider");
 }
 
 export function useLockStatus(): LockStatus {
-  const { subscribe, getStatus } = useAppLock();
+  const { subscribe, getStatus } = useLockController();
   return useSyncExternalStore(subscribe, getStatus);
 }
 

@@ -9,7 +9,7 @@ import { shareBackupPart } from "@/services/backup/shareBackupPart";
 import { type VerifiedBackup, verifyBackup } from "@/services/backup/verifyBackup";
 import type { PickedArchive } from "@/services/interfaces/archiveStore";
 
-import { useAppLock } from "./appLock";
+import { useLockController } from "./appLock";
 import { useServices } from "./services";
 import { type ProgressMutation, useProgressMutation } from "./useProgressMutation";
 import { type ServiceMutation, useServiceMutation } from "./useServiceMutation";
@@ -34,7 +34,7 @@ export function usePrepareBackup(): ServiceMutation<BackupOptions, BackupSnapsho
 }
 
 export function useShareBackupPart(): ProgressMutation<SnapshotPart, void> {
-  const appLock = useAppLock();
+  const appLock = useLockController();
   // The system would present its share sheet above the lock screen.
   const beforeShare = (): Promise<void> => waitUntilUnlocked(appLock);
   return useProgressMutation((services, { snapshot, partNumber }: SnapshotPart, options) =>

@@ -4,7 +4,7 @@ import { AccessibilityInfo, Keyboard } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { useAndroidBackHandler } from "@/hooks/useAndroidBackHandler";
-import { useAppLock, useAuthenticationMethod } from "@/state/appLock";
+import { useLockController, useAuthenticationMethod } from "@/state/appLock";
 
 import { AUTHENTICATION_METHODS } from "./authenticationMethods";
 import { Button } from "../ui/Button";
@@ -14,7 +14,7 @@ import { ScrollScreen } from "../ui/ScrollScreen";
 const TITLE = "Afterword is locked";
 
 export function LockScreen(): ReactElement {
-  const { requestUnlock } = useAppLock();
+  const { requestUnlock } = useLockController();
   const { unlockLabel, icon } = AUTHENTICATION_METHODS[useAuthenticationMethod() ?? "none"];
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
 

@@ -13,7 +13,7 @@ import { useScreenInsets } from "../ui/Screen";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
-const TABS = [
+const TAB_DEFINITIONS = [
   { routeName: "index", label: "People", icon: "people" },
   { routeName: "reminders", label: "Reminders", icon: "notifications" },
   { routeName: "groups", label: "Groups", icon: "albums" },
@@ -26,7 +26,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
   const { bottom } = useScreenInsets();
 
-  function renderTab({ routeName, label, icon }: (typeof TABS)[number]): ReactElement {
+  function renderTab({ routeName, label, icon }: (typeof TAB_DEFINITIONS)[number]): ReactElement {
     const isSelected = state.routes[state.index]?.name === routeName;
     const color = isSelected ? "textPrimary" : "textSecondary";
     return (
@@ -55,7 +55,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
         <GlassFill color={colors.tabBarFill} unblurredColor={colors.tabBarOpaqueFill} />
       </View>
       <View role="tablist" style={styles.tabPair}>
-        {TABS.slice(0, 2).map(renderTab)}
+        {TAB_DEFINITIONS.slice(0, 2).map(renderTab)}
       </View>
       <Touchable
         label="Record a note"
@@ -67,7 +67,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
         <Icon name="mic" size={28} color="onPrimary" />
       </Touchable>
       <View role="tablist" style={styles.tabPair}>
-        {TABS.slice(2).map(renderTab)}
+        {TAB_DEFINITIONS.slice(2).map(renderTab)}
       </View>
     </View>
   );

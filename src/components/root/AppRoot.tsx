@@ -7,8 +7,8 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { useAppStartup } from "@/hooks/root/useAppStartup";
 import type { Adapters } from "@/services/interfaces/adapters";
 import type { Services } from "@/services/startServices";
-import { AppLockProvider } from "@/state/AppLockProvider";
 import { DatesProvider } from "@/state/dates";
+import { LockControllerProvider } from "@/state/LockControllerProvider";
 import { ServicesProvider } from "@/state/services";
 import { ToastProvider } from "@/state/toasts";
 import { ThemeContext, useSystemTheme } from "@/theme/theme";
@@ -50,7 +50,7 @@ export function AppRoot({
                   <DatesProvider>
                     <ToastProvider>
                       <DateTimePickerContext value={DateTimePicker}>
-                        <AppLockProvider>{children}</AppLockProvider>
+                        <LockControllerProvider>{children}</LockControllerProvider>
                       </DateTimePickerContext>
                     </ToastProvider>
                   </DatesProvider>

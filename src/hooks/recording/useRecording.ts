@@ -9,7 +9,7 @@ import {
   type RecordingState,
 } from "@/services/notes/recordingSession";
 import { logFailure } from "@/services/serviceContext";
-import { useAppLock } from "@/state/appLock";
+import { useLockController } from "@/state/appLock";
 import { useCreateTypedDraft } from "@/state/drafts";
 import { useServices } from "@/state/services";
 import { usePlayHaptic } from "@/state/system";
@@ -34,7 +34,7 @@ export function useRecording(preselectedPersonId: string | null): Recording {
   const showToast = useShowToast();
   const playHaptic = usePlayHaptic();
   const createTypedDraft = useCreateTypedDraft();
-  const appLock = useAppLock();
+  const appLock = useLockController();
   // Android's permission dialog sends the app to the background, which locks it.
   const [session] = useState(() =>
     createRecordingSession(services, preselectedPersonId, () => waitUntilUnlocked(appLock)),

@@ -1,6 +1,6 @@
-import type { AppLock } from "./appLock";
+import type { LockController } from "./lockController";
 
-export function waitUntilUnlocked(appLock: AppLock): Promise<void> {
+export function waitUntilUnlocked(appLock: LockController): Promise<void> {
   if (appLock.getStatus() === "unlocked") return Promise.resolve();
   return new Promise((resolve) => {
     const unsubscribe = appLock.subscribe(() => {

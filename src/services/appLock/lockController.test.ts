@@ -1,7 +1,7 @@
 import { setImmediate as flushPromises } from "node:timers/promises";
 
-import { createAppLock } from "./appLock";
 import { confirmOwner } from "./confirmOwner";
+import { createLockController } from "./lockController";
 import { setAppLockEnabled } from "./setAppLockEnabled";
 import { createTestServices, type TestServices } from "../../../test/support/createTestServices";
 import { writeDeviceState } from "../database/deviceState";
@@ -15,7 +15,7 @@ async function createServicesWithLock() {
 }
 
 async function startAppLock(services: TestServices) {
-  const appLock = createAppLock(services);
+  const appLock = createLockController(services);
   appLock.start();
   await flushPromises();
   return appLock;
@@ -36,7 +36,7 @@ function simulatePrompts(services: TestServices, states: AppLifecycleState[], re
 
 describe("at launch", () => {
   test("the content is hidden until the preference is read", async () => {
-    const appLock = createAppLock(await createTestServices());
+    const appLock = createLockController(await createTestServices());
 
     appLock.start();
 

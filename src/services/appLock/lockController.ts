@@ -7,7 +7,7 @@ import type { AppLifecycleState } from "../interfaces/system";
 import { type AuthenticationEvent, logFailure, type ServiceContext } from "../serviceContext";
 import { getSettings } from "../settings/settings";
 
-export interface AppLock {
+export interface LockController {
   getStatus(): LockStatus;
   subscribe(listener: () => void): Unsubscribe;
   /** Shows the system's prompt, unless one is open already. */
@@ -26,7 +26,7 @@ async function readLockPreference(context: ServiceContext): Promise<boolean> {
   }
 }
 
-export function createAppLock(context: ServiceContext): AppLock {
+export function createLockController(context: ServiceContext): LockController {
   const { appLifecycle, audioPlayer, authenticationEvents, authenticator, changes } = context;
   const statusChanges = createEmitter();
   let isEnabled: boolean | undefined;
