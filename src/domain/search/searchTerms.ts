@@ -10,7 +10,7 @@ export interface SearchTerm {
   prefix: string;
   /** Other forms of the word: " baking " for "bakes". */
   inflections: string[];
-  /** The start that all of the above share. Text without it cannot match. */
+  /** The letters that all of the above start with. Text without them cannot match. */
   root: string;
 }
 
@@ -48,7 +48,7 @@ function createSearchTerm(word: string): SearchTerm {
     .flatMap((base) => INFLECTION_SUFFIXES.map((suffix) => base + suffix))
     .filter((candidate) => !candidate.startsWith(word) && stemmer(candidate) === stem)
     .map((inflection) => ` ${inflection} `);
-  return { wholeWord: ` ${word} `, prefix: ` ${word}`, inflections, root: ` ${root}` };
+  return { wholeWord: ` ${word} `, prefix: ` ${word}`, inflections, root };
 }
 
 /** Stop words are ignored unless the query has nothing else, since "the" may be the start of "Theo". */

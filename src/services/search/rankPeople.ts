@@ -23,6 +23,9 @@ interface RankingQuery {
   limit: number;
 }
 
+/** SQLite refuses very long patterns. */
+const MAX_ROOT_PATTERN_LENGTH = 100;
+
 // A match scores its field's weight, plus a bonus for how closely the word matches.
 const NAME_WEIGHT = 100;
 const GROUP_WEIGHT = 26;
@@ -30,6 +33,11 @@ const WHOLE_WORD_BONUS = 2;
 const FIELD_WEIGHT = sql.raw(`CASE field
   WHEN 'transcript' THEN 20 WHEN 'fact' THEN 23 WHEN 'howWeMet' THEN 27 WHEN 'interest' THEN 30
   ELSE ${NAME_WEIGHT} END`);
+
+/** GLOB rejects a row in under half the time of `instr`, so it filters first. A bracket makes a wildcard literal. */
+function createRootPattern({ root }: SearchTerm): string {
+  return `*${Array.from(root).slice(0, MAX_ROOT_PATTERN_LENGTH).join("").replace(/[*?[]/g, "[$&]")}*`;
+}
 
 /** Selects each person's best match for `term`. SQLite takes the other columns from the row that has the max(). */
 function selectBestMatches(term: SearchTerm, groups: readonly VisibleGroup[]): SQL {
@@ -43,7 +51,7 @@ function selectBestMatches(term: SearchTerm, groups: readonly VisibleGroup[]): S
   return sql`
     SELECT person_id, record_id, field, max(score) AS score FROM (
       SELECT person_id, record_id, field, ${FIELD_WEIGHT} + ${bonus} AS score
-      FROM search_entries WHERE ${contains(term.root)} AND (${matchesAnyForm})
+      FROM search_entries WHERE normalized_text GLOB ${createRootPattern(term)} AND (${matchesAnyForm})
       UNION ALL
       SELECT person_id, group_id, 'group', ${GROUP_WEIGHT}
       FROM group_members WHERE ${isOneOf(groupMembers.groupId, groupIds)}

@@ -159,6 +159,12 @@ test("a deleted note is no longer found", async () => {
   expect(await findNames(services, "ceramics")).toEqual([]);
 });
 
+test("a pasted word of 60,000 characters finds no one", async () => {
+  const services = await createServicesWithPeople({ name: "Lena" });
+
+  expect(await findNames(services, "7".repeat(60_000))).toEqual([]);
+});
+
 test("a query of more than 12 words is refused", async () => {
   const services = await createServicesWithPeople({ name: "Lena" });
 
