@@ -8,7 +8,7 @@ export interface ChangeSet {
   deletedRecords: TypedRecord[];
   /** Every deleted id, whether or not this device held its record. */
   deletedIds: Set<string>;
-  /** Each person who was changed, or who gained, lost or owns a changed record. */
+  /** The people whose index and schedule rows are out of date. Neither depends on a group or a fact. */
   personIds: Set<string>;
 }
 
@@ -18,6 +18,7 @@ export function createChangeSet(): ChangeSet {
 
 export function addAffectedPeople(changeSet: ChangeSet, typedRecords: readonly TypedRecord[]): void {
   for (const { type, record } of typedRecords) {
-    if (type !== "group") changeSet.personIds.add(type === "person" ? record.id : record.personId);
+    if (type === "group" || type === "fact") continue;
+    changeSet.personIds.add(type === "person" ? record.id : record.personId);
   }
 }

@@ -19,10 +19,10 @@ export async function writeRecords<Result>(
   const result = await context.database.transaction(async (db) => {
     const transaction = createRecordTransaction(context, db, changeSet);
     const taskResult = await task(transaction);
+    await updateSearchIndex(db, changeSet);
     const personIds = [...changeSet.personIds];
     if (personIds.length > 0) {
       await updatePersonIndex(db, personIds);
-      await updateSearchIndex(db, changeSet);
       await updateReminderSchedule(db, personIds, transaction.now);
     }
     return taskResult;
