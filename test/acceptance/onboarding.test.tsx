@@ -30,7 +30,7 @@ async function skipPermissions() {
   }
 }
 
-test("check 1: skipping every permission ends on the empty People list", async () => {
+test("skipping every permission ends on the empty People list", async () => {
   await renderApp(services, { isFreshInstall: true });
 
   for (const name of PANEL_TITLES) {

@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 
 import { test } from "./preview";
 
-test("check 1: skipping every permission ends on the empty People list", async ({ app, openPreview }) => {
+test("skipping every permission ends on the empty People list", async ({ app, openPreview }) => {
   await openPreview({ isFreshInstall: true });
 
   for (const name of ["Say it while it’s fresh", "It remembers for you", "Get a gentle nudge"]) {
