@@ -12,7 +12,7 @@ const VECTOR_LEARNING_RATE = 0.3;
 const DROPOUT_RATE = 0.25;
 const MIN_GRADIENT = 0.002;
 /** Smaller weights are left out of the model. */
-const MIN_WEIGHT = 0.04;
+const MIN_WEIGHT = 0.07;
 
 /** `weights` holds the vector weights first, then one weight for each indicator. */
 function scoreCandidate({ indicatorIds, components }: EncodedCandidate, weights: Float64Array): number {

@@ -1,9 +1,10 @@
 import { upperFirst } from "es-toolkit";
 
+import { describeAction, describeActionBriefly } from "@/domain/extraction/fields/followUpActions";
 import { describePhrase, describePhraseBriefly } from "@/domain/extraction/fields/interests";
-import { markName } from "@/domain/extraction/fields/name";
 import type { LinearModel, Models } from "@/domain/extraction/model/linearModel";
 import { prepareTokens } from "@/domain/extraction/runPipeline";
+import { markName } from "@/domain/extraction/text/markName";
 import { type PunctuationModels, restorePunctuation } from "@/domain/extraction/text/restorePunctuation";
 import { splitClauses } from "@/domain/extraction/text/splitClauses";
 
@@ -93,12 +94,15 @@ export function trainClauseModels(corpusNotes: readonly LabelledNote[]): Omit<Mo
   ]);
   const parsedCorpus = parseWithHeldOutModels(tokenizedCorpus);
   const notes = [...parsedCorpus, ...parseNotes(tokenizedGenerated, punctuationModels)];
-  const followUp = fitModel(notes, createFollowUpExamples);
+  const taskModels = {
+    followUpPrefilter: fitModel(notes, (note) => createFollowUpExamples(note, describeActionBriefly)),
+    followUp: fitModel(notes, (note) => createFollowUpExamples(note, describeAction)),
+  };
   return {
     ...punctuationModels,
     birthday: fitModel(notes, createBirthdayExamples),
-    followUp,
-    dueDate: fitModel(notes, (note) => createDueDateExamples(note, followUp)),
+    ...taskModels,
+    dueDate: fitModel(notes, (note) => createDueDateExamples(note, taskModels)),
     event: fitModel(notes, createEventExamples),
     eventClause: fitModel(notes, createEventClauseExamples),
     trip: fitModel(notes, createTripExamples),

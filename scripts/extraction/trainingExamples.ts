@@ -1,19 +1,20 @@
 // The corpus labels keywords, not spans. These functions turn keywords into examples for each model.
 import { getDateParts } from "@/domain/dates/calendarDate";
 import { listBirthdayCandidates } from "@/domain/extraction/fields/birthday";
+import { listDueDateCandidates } from "@/domain/extraction/fields/dueDates";
 import {
   describeEventKind,
   listEventCandidates,
   listTitleCandidates,
 } from "@/domain/extraction/fields/events";
 import { type Action, listActions } from "@/domain/extraction/fields/followUpActions";
-import { findTasks, isBackReference, listDueDateCandidates } from "@/domain/extraction/fields/followUps";
+import { findTasks, isBackReference, type TaskModels } from "@/domain/extraction/fields/followUpTasks";
 import { listSettingCandidates } from "@/domain/extraction/fields/howWeMet";
 import { listPhrases, type Phrase } from "@/domain/extraction/fields/interestPhrases";
 import { isNickname } from "@/domain/extraction/fields/name";
 import { listNameCandidates } from "@/domain/extraction/fields/nameCandidates";
 import { describeClause } from "@/domain/extraction/model/clauseFeatures";
-import type { Candidate, Features, LinearModel } from "@/domain/extraction/model/linearModel";
+import type { Candidate, Features } from "@/domain/extraction/model/linearModel";
 import { canBreakBefore, describeGap } from "@/domain/extraction/text/restorePunctuation";
 import type { Clause, Note } from "@/domain/extraction/text/splitClauses";
 import { isPunctuation, joinTokens, type Span, type Token } from "@/domain/extraction/text/token";
@@ -126,7 +127,11 @@ export function createBirthdayExamples({ note, expected }: ParsedNote): Example[
 }
 
 /** The keyword of "I have his drill, must give it back" is in the clause before the action. */
-function findLabelledActions(note: Note, actions: readonly Action[], keywords: readonly string[]): Action[] {
+function findLabelledActions<Item extends Action>(
+  note: Note,
+  actions: readonly Item[],
+  keywords: readonly string[],
+): Item[] {
   const matches = actions.filter(({ tokens }) => hasKeyword(tokens, keywords));
   const references = actions.filter(
     ({ tokens, clause }) =>
@@ -135,10 +140,14 @@ function findLabelledActions(note: Note, actions: readonly Action[], keywords: r
   return [...matches, ...references];
 }
 
-export function createFollowUpExamples({ note, expected }: ParsedNote): Example[] {
+export function createFollowUpExamples(
+  { note, expected }: ParsedNote,
+  createFeatures: (note: Note, action: Action) => Features,
+): Example[] {
   const actions = note.clauses
     .flatMap((clause) => listActions(note, clause))
-    .filter((action) => !isBackReference(action));
+    .filter((action) => !isBackReference(action))
+    .map((action) => ({ ...action, features: createFeatures(note, action) }));
   return createGroupExamples(
     actions,
     expected.followUps.map(({ keywords }) => findLabelledActions(note, actions, keywords)),
@@ -147,9 +156,9 @@ export function createFollowUpExamples({ note, expected }: ParsedNote): Example[
 
 export function createDueDateExamples(
   { note, expected, recordedOn }: ParsedNote,
-  followUpModel: LinearModel,
+  taskModels: TaskModels,
 ): Example[] {
-  const tasks = findTasks(note, followUpModel);
+  const tasks = findTasks(note, taskModels);
   return tasks.flatMap((task) => {
     const label = expected.followUps.find(({ keywords }) => hasKeyword(task.action.tokens, keywords));
     if (!label) return [];

@@ -23,6 +23,22 @@ describe("name", () => {
     ["without its title", "Met Dr. Amina Sesay at the clinic.", "Amina Sesay"],
     ["and not the host's", "At Rachel's party I met Olumide.", "Olumide"],
     ["after a self-correction", "Met Joanna, sorry, Johanna, at the gym.", "Johanna"],
+    [
+      "after a correction of the surname",
+      "Bumped into April Jones, sorry April James, born on May 3rd.",
+      "April James",
+    ],
+    [
+      "after a correction of the given name alone",
+      "Met Tanya Brooks, sorry, Tonya, at the gym.",
+      "Tonya Brooks",
+    ],
+    ["after a correction that repeats the mistake", "Met Darnell, wait, not Darnell, Cornell.", "Cornell"],
+    ["before an apology that corrects nothing", "Saw Sam. Sorry Sarah couldn't come.", "Sam"],
+    ["in its fullest form", "Name's Anders, Anders Lindqvist, he keeps bees.", "Anders Lindqvist"],
+    ["with initials", "Met A.J. Szymanski at the gym.", "A. J. Szymanski"],
+    ["that starts like a hesitation", "Today I met Ah Seng at the market.", "Ah Seng"],
+    ["and not the role that owns it", "Farrier's name is Glenys.", "Glenys"],
     ["that is also a word", "Bumped into Hope at the station.", "Hope"],
     ["that is also a place", "Met Florence at a wedding, she lives in Sydney.", "Florence"],
     ["that is also a month", "Talked to April, she is going to Paris in June.", "April"],
@@ -54,6 +70,12 @@ describe("name", () => {
 
 describe("birthday", () => {
   test.each([
+    ["Kofi, sixty-five on the 27th of May.", { day: 27, month: 5, year: 1962 }],
+    ["Kofi's birthday is the last day of June.", { day: 30, month: 6 }],
+    ["Kofi is a Christmas Day baby.", { day: 25, month: 12 }],
+    ["We celebrated Kofi's birthday tonight although it's really on the 13th.", { day: 13, month: 1 }],
+    ["Kofi loves markets, hits one in every city. His birthday is May 3rd.", { day: 3, month: 5 }],
+    ["She's a court reporter, birthday's May 26th. Her name, right, is Tallulah.", { day: 26, month: 5 }],
     ["Kofi turns 30 on Saturday.", { day: 16, month: 1, year: 1997 }],
     ["Kofi was born on may two nineteen ninety one.", { day: 2, month: 5, year: 1991 }],
     ["Kofi is turning the big 5-0 on March 3rd.", { day: 3, month: 3, year: 1977 }],
@@ -68,6 +90,12 @@ describe("birthday", () => {
   test.each([
     ["it is someone else's", "Saw Kofi. His wife's birthday is June 3rd."],
     ["it is the speaker's", "Saw Kofi. I told him my birthday is June 3rd."],
+    ["its owner is in an earlier clause", "Kofi wanted ideas for his wife's birthday, which is April 10th."],
+    ["a pronoun refers to a relative", "Kofi is taking his wife away for her birthday, which is May 15th."],
+    ["it is a thing's", "Kofi's shop has its tenth birthday on July 29th."],
+    ["the date is retracted", "Kofi's birthday is March 3rd, no sorry, that's his sister's."],
+    ["the date is approximate", "Kofi had his birthday a few weeks back."],
+    ["the date is said not to be one", "Kofi's name day is October 15th, not his birthday."],
     ["only the party has a date", "Kofi's birthday party is on Saturday."],
     ["the years are not an age", "Saw Kofi. He'll be two years sober on May 5th."],
     ["the speaker is unsure", "Kofi's birthday is either the 4th or the 5th of May."],
@@ -115,10 +143,22 @@ describe("events", () => {
     ]);
   });
 
+  test("have no description of the person in their text", () => {
+    expect(extractNote("Lena from payroll is flying to Peru on the 20th.").events).toMatchObject([
+      { text: "Flying to Peru" },
+    ]);
+  });
+
   test("take their date from a later clause", () => {
     expect(extractNote("Omar is going to Peru, he leaves on the 20th.").events).toEqual([
       { kind: "trip", text: "Going to Peru", date: "2027-01-20" },
     ]);
+  });
+
+  test("are split from a liking in text without punctuation", () => {
+    expect(
+      extractNote("met omar he likes cooking and supports chelsea getting married in august").events,
+    ).toEqual([{ kind: "milestone", text: "Getting married", date: "2027-08-01" }]);
   });
 
   test("are listed once when repeated", () => {
@@ -129,6 +169,7 @@ describe("events", () => {
 
   test.each([
     ["someone else's trip", "Saw Omar. His sister is flying to Peru on the 20th."],
+    ["the trip of the person's roommate", "Saw Omar. Omar's roommate is going to Peru on the 20th."],
     ["the speaker's trip", "Saw Omar. I'm flying to Peru on the 20th."],
     ["a past trip", "Saw Omar. He got back from Peru on Tuesday."],
     ["a cancelled trip", "Saw Omar. He was supposed to fly to Peru on the 20th but it's cancelled."],
@@ -150,6 +191,18 @@ describe("follow-ups", () => {
     ]);
   });
 
+  test('take their date from "the day before"', () => {
+    expect(extractNote("Lena has her exam on March 13th. Wish her luck the day before.").followUps).toEqual([
+      { text: "Wish her luck", dueDate: "2027-03-12" },
+    ]);
+  });
+
+  test("keep a date that describes their object", () => {
+    expect(extractNote("Saw Lena. Text her about Saturday's game.").followUps).toMatchObject([
+      { text: "Text her about Saturday's game" },
+    ]);
+  });
+
   test("are found early in a long note", () => {
     const transcript = `Saw Lena. I need to renew her parking permit. ${"She has two cats. ".repeat(12)}`;
 
@@ -164,6 +217,7 @@ describe("follow-ups", () => {
 
   test.each([
     ["the other person's promise", "Saw Lena. She said she'd send me the podcast."],
+    ["a promise told with the person's name", "Tomasz will email the quote tomorrow."],
     ["a finished task", "Saw Lena. I already sent her the podcast."],
   ])("exclude %s", (_, transcript) => {
     expect(extractNote(transcript).followUps).toEqual([]);
@@ -193,8 +247,46 @@ describe("facts", () => {
     expect(extractNote("Saw Lena. She has two cats. She has two cats.").facts).toEqual(["Has two cats"]);
   });
 
+  test.each([
+    ["how we met", "Sat next to a beekeeper on the ferry, Maud.", "Beekeeper"],
+    ["an event", "Lena from payroll is flying to Peru on the 20th.", "From payroll"],
+    ["an interest", "Saw Lena. She's a dentist and a keen gardener.", "Dentist"],
+  ])("include a description that shares its clause with %s", (_, transcript, expectedFact) => {
+    expect(extractNote(transcript).facts).toContain(expectedFact);
+  });
+
+  test("spell out a negation that loses its verb", () => {
+    expect(extractNote("Saw Lena. She isn't working at the bank any more.").facts).toEqual([
+      "Not working at the bank any more",
+    ]);
+  });
+
+  test.each([
+    ["a self-correction", "Bumped into April Jones, sorry April James, born on May 3rd."],
+    ["a courtesy title", "Saw Frau Niederberger today."],
+    ["a fragment", "Saw Lena. Loves it."],
+  ])("exclude %s", (_, transcript) => {
+    expect(extractNote(transcript).facts).toEqual([]);
+  });
+
   test("exclude small talk", () => {
     expect(extractNote("Saw Lena today. It was good to see her. We chatted for a bit.").facts).toEqual([]);
+  });
+});
+
+describe("how we met", () => {
+  test("excludes the topic of the conversation", () => {
+    expect(extractNote("Lovely chat on the train about growing tomatoes on a balcony").howWeMet).toBe(
+      "Met on the train",
+    );
+  });
+
+  test("capitalizes the host's name in lowercase text", () => {
+    expect(extractNote("met priya at sam's wedding").howWeMet).toBe("Met at Sam's wedding");
+  });
+
+  test("names who made the introduction", () => {
+    expect(extractNote("Coffee with Priya, introduced by Tina.").howWeMet).toBe("Met through Tina");
   });
 });
 
@@ -205,6 +297,7 @@ describe("group hint", () => {
     ["Family", "Called Mum."],
     ["Work", "Lunch with my colleague Tom."],
     ["University", "Met Tom in my statistics lecture."],
+    ["Sam's wedding", "Met Priya at Sam's wedding."],
     ["Web Summit", "Met Priya at Web Summit."],
     [null, "Saw Priya. Her family lives in Pune."],
   ])('is %s for "%s"', (expectedGroup, transcript) => {

@@ -1,9 +1,9 @@
 import { assembleExtraction, type Details } from "./assembleExtraction";
+import { markDateReferences } from "./dates/markDateReferences";
 import { markDates } from "./dates/markDates";
 import { mergeRestatedDates } from "./dates/mergeRestatedDates";
 import { createEmptyExtraction, type Extraction, type ExtractionInput } from "./extraction";
 import { extractBirthday } from "./fields/birthday";
-import type { Detail } from "./fields/detail";
 import { extractEvents } from "./fields/events";
 import { extractFacts } from "./fields/facts";
 import { extractFollowUps } from "./fields/followUps";
@@ -12,19 +12,23 @@ import { extractHowWeMet } from "./fields/howWeMet";
 import { extractInterests } from "./fields/interests";
 import { findIntroduction } from "./fields/introduction";
 import { findKnownName } from "./fields/knownName";
-import { findName, formatName, markName } from "./fields/name";
+import { findName } from "./fields/name";
 import { extractNickname } from "./fields/nickname";
 import type { Models } from "./model/linearModel";
+import { applyNameCorrections } from "./text/applyNameCorrections";
 import { isEnglish } from "./text/isEnglish";
+import { markName } from "./text/markName";
 import { removeFillers } from "./text/removeFillers";
 import { restorePunctuation } from "./text/restorePunctuation";
 import { type Note, splitClauses } from "./text/splitClauses";
 import type { Token } from "./text/token";
 import { tokenize } from "./text/tokenize";
+import { formatName } from "./wording/formatName";
 
 /** The steps that need no trained weights. */
 export function prepareTokens(input: ExtractionInput, tokens = tokenize(input.transcript)): Token[] {
-  return mergeRestatedDates(markDates(removeFillers(tokens), input));
+  const datedTokens = mergeRestatedDates(markDates(removeFillers(tokens), input));
+  return applyNameCorrections(markDateReferences(datedTokens));
 }
 
 function extractKnownName(
@@ -57,12 +61,12 @@ function extractFields(
     followUps,
     events: extractEvents(note, models, recordedOn, usedDates),
   };
-  const details: (Detail<unknown> | null)[] = Object.values(fields).flat();
-  const usedClauses = new Set(details.flatMap((detail) => detail?.clauses ?? []));
-  const unusedClauses = note.clauses.filter((clause) => !usedClauses.has(clause));
+  const details = Object.values(fields)
+    .flat()
+    .filter((detail) => detail !== null);
   return {
     ...fields,
-    facts: extractFacts({ note, introduction, unusedClauses }, models.fact),
+    facts: extractFacts({ note, introduction, details }, models.fact),
     groupHint: suggestGroup({ note, introduction, setting: fields.howWeMet?.source ?? [] }, groupNames),
   };
 }

@@ -5,6 +5,7 @@ export const DATE_FORMS = [
   "month",
   "period",
   "offset",
+  "reference",
   "weekday",
   "today",
   "nearDay",

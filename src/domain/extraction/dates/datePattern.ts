@@ -3,11 +3,10 @@ import { getToken, isPunctuation, type Token } from "../text/token";
 import {
   AMBIGUOUS_WEEKDAYS,
   APPROXIMATE_COUNTS,
-  CARDINALS,
   DURATION_UNITS,
   MODIFIED_NOUNS,
   MONTHS,
-  ORDINALS,
+  NUMBER_TERMS,
   WEEKDAYS,
 } from "../vocabulary/dateWords";
 import { createWordSet } from "../vocabulary/wordSet";
@@ -68,7 +67,7 @@ function readDay(tokens: readonly Token[], index: number): Reading | null {
 }
 
 function readWeekday(tokens: readonly Token[], index: number): Reading | null {
-  if (["every", "each"].includes(getToken(tokens, index - 1).word)) return null;
+  if (["every", "each", "a"].includes(getToken(tokens, index - 1).word)) return null;
   const isAmbiguous = AMBIGUOUS_WEEKDAYS.has(getToken(tokens, index).word);
   return isAmbiguous && !WEEKDAY_LEADS.has(getToken(tokens, index - 1).word)
     ? null
@@ -119,22 +118,11 @@ const SLOT_READERS: Record<string, ElementReader> = {
   PHRASE_END: (tokens, index) => (isPhraseEnd(tokens, index) ? { value: NO_PARTS, end: index } : null),
 };
 
-const NUMBER_TERMS = [
-  ...CARDINALS.keys(),
-  ...ORDINALS.keys(),
-  "0",
-  "0st",
-  "0nd",
-  "0rd",
-  "0th",
-  "0-0",
-  "0-0th",
-];
 const COUNT_TERMS = [...NUMBER_TERMS, ...APPROXIMATE_COUNTS.keys(), "a"];
 const FIRST_TERMS_BY_SLOT: Record<string, string[]> = {
-  DAY: NUMBER_TERMS,
-  ORDINAL_DAY: NUMBER_TERMS,
-  YEAR: NUMBER_TERMS,
+  DAY: [...NUMBER_TERMS],
+  ORDINAL_DAY: [...NUMBER_TERMS],
+  YEAR: [...NUMBER_TERMS],
   POSITION: [...NUMBER_TERMS, "last"],
   MONTH: [...MONTHS.keys()],
   WEEKDAY: [...WEEKDAYS.keys()],
@@ -142,14 +130,18 @@ const FIRST_TERMS_BY_SLOT: Record<string, string[]> = {
   WEEKS: COUNT_TERMS,
 };
 
-/** Lists each `Token.term` at which a match of the pattern `source` can start. */
-export function listFirstTerms(source: string): string[] {
-  const elements = source.split(" ").filter((element) => !element.startsWith("<"));
-  const requiredIndex = elements.findIndex((element) => !element.endsWith("?"));
-  const leadingElements = elements.slice(0, requiredIndex + 1).map((element) => element.replace("?", ""));
-  return [
-    ...new Set(leadingElements.flatMap((element) => FIRST_TERMS_BY_SLOT[element] ?? element.split("|"))),
-  ];
+function listElementOpenings([element, ...rest]: readonly string[]): string[] {
+  if (element === undefined) return [];
+  const name = element.replace("?", "");
+  const openings = (FIRST_TERMS_BY_SLOT[name] ?? name.split("|")).flatMap((term) =>
+    term === "the" ? listElementOpenings(rest).map((next) => `the ${next}`) : term,
+  );
+  return element.endsWith("?") ? [...openings, ...listElementOpenings(rest)] : openings;
+}
+
+/** Lists each `Token.term` at which a match of the pattern `source` can start. "the" is joined to the next term. */
+export function listOpenings(source: string): string[] {
+  return [...new Set(listElementOpenings(source.split(" ").filter((element) => !element.startsWith("<"))))];
 }
 
 function createElementReader(element: string): ElementReader {

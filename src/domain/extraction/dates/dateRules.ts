@@ -11,7 +11,7 @@ import {
   setWeekday,
 } from "./dateArithmetic";
 import type { DateForm } from "./dateMention";
-import { compileDatePattern, type DateParts, type DatePattern, listFirstTerms } from "./datePattern";
+import { compileDatePattern, type DateParts, type DatePattern, listOpenings } from "./datePattern";
 import {
   addCalendarDays,
   addCalendarMonths,
@@ -30,7 +30,7 @@ type DateResolver = (context: DateContext) => CalendarDate | null;
 export interface DateRule {
   form: DateForm;
   pattern: DatePattern;
-  firstTerms: string[];
+  openings: string[];
   resolve: DateResolver;
 }
 
@@ -43,7 +43,7 @@ function defineRules(form: DateForm, patterns: string[], resolve: DateResolver):
   return patterns.map((pattern) => ({
     form,
     pattern: compileDatePattern(pattern),
-    firstTerms: listFirstTerms(pattern),
+    openings: listOpenings(pattern),
     resolve,
   }));
 }
@@ -78,11 +78,12 @@ const CALENDAR_RULES = [
       "the? DAY day? of? MONTH YEAR?",
       "MONTH the? DAY YEAR?",
       "the? ORDINAL_DAY in MONTH",
-      "the? ORDINAL_DAY , of MONTH YEAR?",
+      "the? ORDINAL_DAY ,|. of MONTH YEAR?",
+      "MONTH ,? day DAY",
       "MONTH , ORDINAL_DAY CLAUSE_END",
       "the? DAY to|till|until|through|and the? DAY of? MONTH YEAR?",
       "MONTH the? DAY to|till|until|through the? DAY YEAR?",
-      "the ORDINAL_DAY of the MONTH_NUMBER YEAR?",
+      "the? ORDINAL_DAY of the MONTH_NUMBER YEAR?",
       "YEAR MONTH DAY",
       "YEAR MONTH_NUMBER DAY",
     ],
@@ -120,6 +121,10 @@ const CALENDAR_RULES = [
     ],
     ({ today, day, direction }) => findDayOfMonth(today, day, direction),
   ),
+  ...defineRules("calendar", ["the? last day of|in MONTH", "the? last day of next month"], (context) =>
+    resolvePartOfMonth(context, 31),
+  ),
+  ...defineRules("calendar", ["the? last day of the|this month"], ({ today }) => setDayOfMonth(today, 31)),
   ...FIXED_HOLIDAYS.flatMap(({ pattern, month, day }) =>
     defineRules("holiday", [`${pattern} YEAR?`], (context) =>
       resolveCalendarDate({ ...context, month, day }),
@@ -140,7 +145,9 @@ const RELATIVE_DAY_RULES = [
     ({ today }) => today,
   ),
   ...defineRules("nearDay", ["tomorrow|tmrw|tmr"], ({ today }) => addCalendarDays(today, 1)),
-  ...defineRules("nearDay", ["the? day? after tomorrow"], ({ today }) => addCalendarDays(today, 2)),
+  ...defineRules("nearDay", ["the? day? after tomorrow", "overmorrow"], ({ today }) =>
+    addCalendarDays(today, 2),
+  ),
   ...defineRules("nearDay", ["yesterday", "last night"], ({ today }) => addCalendarDays(today, -1)),
   ...defineRules("nearDay", ["the? day before yesterday"], ({ today }) => addCalendarDays(today, -2)),
   ...defineRules(
@@ -253,25 +260,12 @@ const MONTH_RULES = [
   ...defineRules("period", ["the? mid|middle of? MONTH", "the? mid|middle of? next month"], (context) =>
     resolvePartOfMonth(context, 15),
   ),
-  ...defineRules(
-    "period",
-    [
-      "the? end of? MONTH",
-      "the? last day of MONTH",
-      "late in? MONTH",
-      "the? end of next month",
-      "the? last day of next month",
-    ],
-    (context) => resolvePartOfMonth(context, 31),
+  ...defineRules("period", ["the? end of? MONTH", "late in? MONTH", "the? end of next month"], (context) =>
+    resolvePartOfMonth(context, 31),
   ),
   ...defineRules(
     "period",
-    [
-      "the? end of the|this? month",
-      "the|this? month end",
-      "the? last day of the|this month",
-      "later? this month",
-    ],
+    ["the? end of the|this? month", "the|this? month end", "later? this month"],
     ({ today }) => setDayOfMonth(today, 31),
   ),
   ...defineRules(

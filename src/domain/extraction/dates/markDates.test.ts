@@ -47,6 +47,13 @@ test.each([
   ["the end of the month", "2027-01-31"],
   ["May 15th, wait no, the 16th", "2027-05-16"],
   ["May 14th, sorry, 24th", "2027-05-24"],
+  ["from the 13th to the 20th", "2027-01-13"],
+  ["pushed from October 12th to November 9th", "2027-11-09"],
+  ["it's not May 20th any more, it's the 10th of June", "2027-06-10"],
+  ["the nineteenth. September nineteenth", "2027-09-19"],
+  ["the fourteenth. Of December", "2027-12-14"],
+  ["twenty-seventh of the sixth", "2027-06-27"],
+  ["in August, day nine", "2027-08-09"],
   ["Tuesday, not Wednesday", "2027-01-12"],
 ])('resolves "%s" to %s', (phrase, expectedDate) => {
   expect(resolveDates(phrase)).toEqual([expectedDate]);
@@ -71,6 +78,9 @@ test.each([
   "Met April",
   "we sat in the sun",
   "the Christmas party",
+  "Christmas music",
+  "first time in three years",
+  "born on a Friday",
 ])('finds no date in "%s"', (phrase) => {
   expect(resolveDates(phrase)).toEqual([]);
 });

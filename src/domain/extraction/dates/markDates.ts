@@ -33,10 +33,15 @@ const MAX_CORRECTION_LENGTH = 8;
 const KEYWORD_WINDOW = 4;
 const WRITTEN_DATE_TERMS = new Set(["0/0", "0/0/0", "0-0-0", "0.0.0"]);
 
-const RULES_BY_FIRST_TERM = new Map<string, DateRule[]>();
+const RULES_BY_OPENING = new Map<string, DateRule[]>();
 for (const rule of DATE_RULES) {
-  for (const term of rule.firstTerms)
-    RULES_BY_FIRST_TERM.set(term, [...(RULES_BY_FIRST_TERM.get(term) ?? []), rule]);
+  for (const opening of rule.openings)
+    RULES_BY_OPENING.set(opening, [...(RULES_BY_OPENING.get(opening) ?? []), rule]);
+}
+
+function findRules(tokens: readonly Token[], index: number): DateRule[] | undefined {
+  const { term } = getToken(tokens, index);
+  return RULES_BY_OPENING.get(term === "the" ? `the ${getToken(tokens, index + 1).term}` : term);
 }
 
 /** The value is null for a phrase that names no real day, such as "31 February". */
@@ -46,17 +51,18 @@ function readSpokenDate(
   tokens: readonly Token[],
   start: number,
   today: CalendarDate,
-  rules = RULES_BY_FIRST_TERM.get(getToken(tokens, start).term) ?? [],
+  rules = findRules(tokens, start) ?? [],
 ): DateReading | null {
-  let longest: (Reading<DateParts> & { rule: DateRule }) | null = null;
+  let longest: { match: Reading<DateParts>; rule: DateRule } | null = null;
   for (const rule of rules) {
     const match = matchDatePattern(rule.pattern, tokens, start);
-    if (match && match.end > (longest?.end ?? start)) longest = { ...match, rule };
+    if (match && match.end > (longest?.match.end ?? start)) longest = { match, rule };
   }
   if (!longest) return null;
-  const { rule, value: parts, end } = longest;
-  const futureDate = rule.resolve({ ...parts, today, direction: 1 });
-  const pastDate = rule.resolve({ ...parts, today, direction: -1 });
+  const { rule } = longest;
+  const { value: parts, end } = longest.match;
+  const futureDate = rule.resolve({ today, direction: 1, ...parts });
+  const pastDate = rule.resolve({ today, direction: -1, ...parts });
   if (!futureDate || !pastDate) return { value: null, end };
   return {
     value: { form: rule.form, futureDate, pastDate, hasYear: parts.year > 0, isAmbiguous: false },
@@ -81,10 +87,18 @@ function isNumberBeforeDate(
   );
 }
 
+/** True at the "in" of "first time in three years". */
+function isElapsedTime(tokens: readonly Token[], index: number): boolean {
+  return (
+    getToken(tokens, index).word === "in" &&
+    getToken(tokens, index - 2).word === "first" &&
+    (getToken(tokens, index - 1).word === "time" || getToken(tokens, index + 2).word === "years") &&
+    !MONTHS.has(getToken(tokens, index + 1).word)
+  );
+}
+
 /** A cheap test that spares most tokens the rules. */
-function canStartDate(tokens: readonly Token[], index: number): boolean {
-  const { term } = getToken(tokens, getToken(tokens, index).word === "the" ? index + 1 : index);
-  if (!RULES_BY_FIRST_TERM.has(term) && !KEYWORD_TERMS.has(term)) return false;
+function precedesKeyword(tokens: readonly Token[], index: number): boolean {
   return tokens.slice(index, index + KEYWORD_WINDOW).some((token) => KEYWORD_TERMS.has(token.term));
 }
 
@@ -92,8 +106,9 @@ function readDate(tokens: readonly Token[], index: number, input: ExtractionInpu
   const token = getToken(tokens, index);
   if (WRITTEN_DATE_TERMS.has(token.term))
     return { value: parseWrittenDate(token.word, input), end: index + 1 };
-  if (!canStartDate(tokens, index)) return null;
-  const reading = readSpokenDate(tokens, index, input.recordedOn);
+  const rules = findRules(tokens, index);
+  if (!rules || !precedesKeyword(tokens, index) || isElapsedTime(tokens, index)) return null;
+  const reading = readSpokenDate(tokens, index, input.recordedOn, rules);
   return reading && !isNumberBeforeDate(tokens, index, reading, input.recordedOn) ? reading : null;
 }
 
@@ -114,10 +129,11 @@ function endsInDateCorrection(markedTokens: readonly Token[]): boolean {
 export function markDates(tokens: readonly Token[], input: ExtractionInput): Token[] {
   const markedTokens: Token[] = [];
   let index = 0;
+  let correctionLimit = -1;
   while (index < tokens.length) {
     const reading =
       readDate(tokens, index, input) ??
-      (endsInDateCorrection(markedTokens)
+      (index <= correctionLimit && endsInDateCorrection(markedTokens)
         ? readSpokenDate(tokens, index, input.recordedOn, CORRECTION_RULES)
         : null);
     if (!reading) markedTokens.push(getToken(tokens, index));
@@ -125,6 +141,7 @@ export function markDates(tokens: readonly Token[], input: ExtractionInput): Tok
     else
       markedTokens.push({ ...mergeTokens(tokens.slice(index, reading.end), DATE_WORD), date: reading.value });
     index = reading?.end ?? index + 1;
+    if (reading) correctionLimit = index + MAX_CORRECTION_LENGTH;
   }
   return markedTokens;
 }

@@ -1,21 +1,25 @@
-import { isBirthdayCue, isSomeoneElses, readAge } from "./birthdayCues";
+import { findNearestIndex, isBirthdayCue } from "./birthdayCues";
+import { isSomeoneElses } from "./birthdayOwner";
+import { findBirthYear } from "./birthYear";
 import { type Detail, listDates, type LocatedDate } from "./detail";
 import { type CalendarDate, getDateParts } from "../../dates/calendarDate";
 import type { Birthday } from "../../people/birthday";
 import { validateBirthday } from "../../people/validateBirthday";
-import { readCardinal, readYear } from "../dates/readNumbers";
 import { describeClasses } from "../model/clauseFeatures";
-import { describeContext, describeTagPairs, getSizeBand } from "../model/contextFeatures";
+import { describeContext, describeTagPairs, getSizeBand, joinTags } from "../model/contextFeatures";
 import { type Candidate, type Features, type LinearModel, selectBestCandidate } from "../model/linearModel";
 import type { Note } from "../text/splitClauses";
-import { getToken } from "../text/token";
+import { getToken, isPunctuation, matchPhrase, type Token } from "../text/token";
 import {
-  AGE_VERBS,
   CONTRAST_WORDS,
+  CORRECTIVE_ADVERBS,
   DOUBT_WORDS,
   NEWBORN_WORDS,
   PAST_TENSE_WORDS,
+  RETRACTIONS,
 } from "../vocabulary/birthdayWords";
+import { APPROXIMATE_COUNTS } from "../vocabulary/dateWords";
+import { NEGATIONS } from "../vocabulary/grammarWords";
 
 interface BirthdayCandidate extends Candidate, LocatedDate {
   /** The reading of `date` that fits the clause's tense. */
@@ -23,19 +27,12 @@ interface BirthdayCandidate extends Candidate, LocatedDate {
   cueIndex: number;
 }
 
-const ADULT_AGE = 18;
-const LOOKBACK_LENGTH = 24;
-const LOOKAHEAD_LENGTH = 9;
+const NEWBORN_LOOKBACK_LENGTH = 9;
 /** A wrong birthday is worse than none. */
-const MIN_SCORE = 0.3;
+const MIN_SCORE = 0.8;
 
-/** Returns the nearest index around `center` that satisfies `isMatch`, or -1. */
-function findNearestIndex(center: number, isMatch: (index: number) => boolean): number {
-  for (let distance = 1; distance <= LOOKBACK_LENGTH; distance++) {
-    if (isMatch(center - distance)) return center - distance;
-    if (distance <= LOOKAHEAD_LENGTH && isMatch(center + distance)) return center + distance;
-  }
-  return -1;
+function hasNegation(tokens: readonly Token[]): boolean {
+  return tokens.some(({ word }) => NEGATIONS.has(word));
 }
 
 function describeBirthday(note: Note, { date, tokenIndex, clause }: LocatedDate, cueIndex: number): Features {
@@ -44,16 +41,24 @@ function describeBirthday(note: Note, { date, tokenIndex, clause }: LocatedDate,
   const gap = tokens.slice(Math.min(cueIndex, tokenIndex) + 1, Math.max(cueIndex, tokenIndex));
   const side = cueIndex < tokenIndex ? "before" : "after";
   const sharesClause = cueIndex >= clause.start && cueIndex < clause.end;
+  const following = note.clauses
+    .slice(clause.index + 1, clause.index + 3)
+    .filter(({ sentenceIndex }) => sentenceIndex === clause.sentenceIndex);
   return {
     indicators: [
       "bias",
+      `isNegated=${hasNegation(clause.tokens)} ${hasNegation(gap)}`,
+      `isNegatedLater=${following.some((other) => hasNegation(other.tokens))}`,
+      `link=${side} ${gap.length <= 3 ? joinTags(gap) : "long"}`,
+      `owner=${cue} ${getToken(tokens, cueIndex - 1).tag} ${sharesClause}`,
       `form=${date.form} ${sharesClause}`,
       `subject=${subjects[tokenIndex]}`,
       `cueSubject=${subjects[cueIndex]}`,
       `previousSubject=${note.clauses[clause.index - 1]?.subject} ${getToken(clause.tokens, 0).tag}`,
       `cue=${cue} ${side} ${sharesClause}`,
       `sharesClause=${sharesClause}`,
-      `nearBaby=${cue} ${tokens.slice(Math.max(cueIndex - LOOKAHEAD_LENGTH, 0), cueIndex + 4).some(({ word }) => NEWBORN_WORDS.has(word))}`,
+      `hasYear=${date.hasYear}`,
+      `nearBaby=${cue} ${tokens.slice(Math.max(cueIndex - NEWBORN_LOOKBACK_LENGTH, 0), cueIndex + 4).some(({ word }) => NEWBORN_WORDS.has(word))}`,
       `cueLeft=${cue} ${getToken(tokens, cueIndex - 1).term}`,
       `cueLeft=${getToken(tokens, cueIndex - 2).tag} ${getToken(tokens, cueIndex - 1).tag}`,
       `cueRight=${cue} ${getToken(tokens, cueIndex + 1).tag}`,
@@ -68,33 +73,57 @@ function describeBirthday(note: Note, { date, tokenIndex, clause }: LocatedDate,
   };
 }
 
-function isRuledOut(
-  { tokens, subjects, clauses }: Note,
-  { tokenIndex, clause }: LocatedDate,
-  cueIndex: number,
-): boolean {
-  if (clause.tokens.some(({ word }) => DOUBT_WORDS.has(word))) return true;
-  if (subjects[tokenIndex] === "thirdParty" && subjects[cueIndex] === "thirdParty") return true;
-  const isChildsAge = (readAge(tokens, cueIndex) ?? ADULT_AGE) < ADULT_AGE;
-  if (isChildsAge && clauses[clause.index - 1]?.subject === "thirdParty") return true;
-  return cueIndex >= clause.start && cueIndex < clause.end && isSomeoneElses(tokens, cueIndex);
+/** False for "in June", "a few weeks ago" and "either the 4th or the 5th". */
+function isExactDay({ tokens }: Note, { date, tokenIndex, clause }: LocatedDate): boolean {
+  if (date.form === "month" || date.form === "period" || date.isAmbiguous) return false;
+  const dateWords = getToken(tokens, tokenIndex).text.split(" ");
+  return (
+    !dateWords.some((word) => APPROXIMATE_COUNTS.has(word)) &&
+    !clause.tokens.some(({ word }) => DOUBT_WORDS.has(word))
+  );
+}
+
+/** True for "March 3rd, no, sorry" when no other date replaces it. */
+function isRetracted({ tokens }: Note, { tokenIndex }: LocatedDate): boolean {
+  const nextWords = tokens.slice(tokenIndex + 1, tokenIndex + 5).filter((token) => !isPunctuation(token));
+  return matchPhrase(nextWords, 0, RETRACTIONS) > 0;
+}
+
+/** True for "born on Tuesday", which tells of a baby, and for "October 15th, not her birthday". */
+function contradictsCue({ tokens }: Note, { date, tokenIndex }: LocatedDate, cueIndex: number): boolean {
+  if (getToken(tokens, cueIndex).word === "born")
+    return ["weekday", "today", "nearDay", "offset"].includes(date.form);
+  return cueIndex > tokenIndex && getToken(tokens, cueIndex - 2).word === "not";
+}
+
+/** The last verb decides: "we celebrated her birthday but it's on Friday" is not past. */
+function isPastStatement(tokens: readonly Token[]): boolean {
+  const verbs = tokens.filter(
+    ({ word }, index) =>
+      PAST_TENSE_WORDS.has(word) ||
+      word === "is" ||
+      (word === "'s" && getToken(tokens, index - 1).word === "it"),
+  );
+  return PAST_TENSE_WORDS.has(verbs.at(-1)?.word ?? "");
 }
 
 /** Lists the dates that name one day and are near a word such as "birthday" or an age. */
 export function listBirthdayCandidates(note: Note): BirthdayCandidate[] {
   return listDates(note.clauses).flatMap((locatedDate) => {
     const { date, tokenIndex } = locatedDate;
-    if (date.form === "month" || date.form === "period" || date.isAmbiguous) return [];
+    if (!isExactDay(note, locatedDate) || isRetracted(note, locatedDate)) return [];
     const cueIndex = findNearestIndex(tokenIndex, (index) => isBirthdayCue(note.tokens, index));
-    if (cueIndex === -1 || isRuledOut(note, locatedDate, cueIndex)) return [];
+    if (
+      cueIndex === -1 ||
+      contradictsCue(note, locatedDate, cueIndex) ||
+      isSomeoneElses(note, locatedDate, cueIndex)
+    )
+      return [];
     const statement = note.tokens.slice(
       Math.max(Math.min(cueIndex - 3, tokenIndex), 0),
       Math.max(cueIndex, tokenIndex),
     );
-    const isPast =
-      statement.some(({ word }) => PAST_TENSE_WORDS.has(word)) &&
-      !statement.some(({ word }) => word === "is");
-    const occurrence = isPast ? date.pastDate : date.futureDate;
+    const occurrence = isPastStatement(statement) ? date.pastDate : date.futureDate;
     return [
       { ...locatedDate, occurrence, cueIndex, features: describeBirthday(note, locatedDate, cueIndex) },
     ];
@@ -102,62 +131,17 @@ export function listBirthdayCandidates(note: Note): BirthdayCandidate[] {
 }
 
 /** True for "hers is April 9th" and "the real day is Tuesday". */
-function isContrasted({ clause }: BirthdayCandidate): boolean {
+function isContrasted({ clauses }: Note, { clause, cueIndex }: BirthdayCandidate): boolean {
+  const followsCueClause = cueIndex >= (clauses[clause.index - 1]?.start ?? 0);
   return (
-    clause.tokens.some(({ word }) => CONTRAST_WORDS.has(word)) &&
+    clause.tokens.some(
+      ({ word }) => CONTRAST_WORDS.has(word) || (followsCueClause && CORRECTIVE_ADVERBS.has(word)),
+    ) &&
     clause.tokens.every(
       ({ isContent, word }) =>
         !isContent || CONTRAST_WORDS.has(word) || ["birthday", "day", "date", "one"].includes(word),
     )
   );
-}
-
-/** "She's 34" states the age at the birthday only in the clause of the date. */
-function findAgeAtBirthday(
-  { tokens, subjects }: Note,
-  { tokenIndex, clause }: BirthdayCandidate,
-): number | null {
-  const ageIndex = findNearestIndex(tokenIndex, (index) => {
-    const sharesClause = index >= clause.start && index < clause.end;
-    const isOwnNewAge =
-      AGE_VERBS.has(getToken(tokens, index - 1).word) &&
-      subjects[index] !== "thirdParty" &&
-      subjects[index] !== "speaker";
-    return (sharesClause || isOwnNewAge) && readAge(tokens, index) !== null;
-  });
-  return readAge(tokens, ageIndex);
-}
-
-/** Reads a year that was spoken apart from the day: "born in 1991", or "May 3rd, seventy-nine". */
-function findSeparateYear({ tokens }: Note, { tokenIndex }: BirthdayCandidate): number | undefined {
-  const shortYear = readCardinal(
-    tokens,
-    tokenIndex + (getToken(tokens, tokenIndex + 1).word === "," ? 2 : 1),
-  );
-  const saysBorn =
-    findNearestIndex(tokenIndex, (index) => ["born", "birth"].includes(getToken(tokens, index).word)) !== -1;
-  if (!saysBorn) return undefined;
-  if (
-    shortYear &&
-    shortYear.value > 31 &&
-    shortYear.value < 100 &&
-    !getToken(tokens, shortYear.end).isContent
-  )
-    return 1900 + shortYear.value;
-  const yearIndex = findNearestIndex(tokenIndex, (index) => {
-    const followsCue =
-      getToken(tokens, index - 1).word === "," ||
-      [1, 2].some((offset) => getToken(tokens, index - offset).word === "born");
-    return followsCue && readYear(tokens, index) !== null;
-  });
-  return readYear(tokens, yearIndex)?.value;
-}
-
-function findBirthYear(note: Note, candidate: BirthdayCandidate): number | undefined {
-  const { year } = getDateParts(candidate.occurrence);
-  if (candidate.date.hasYear) return year;
-  const age = findAgeAtBirthday(note, candidate);
-  return findSeparateYear(note, candidate) ?? (age === null ? undefined : year - age);
 }
 
 export function extractBirthday(
@@ -167,10 +151,11 @@ export function extractBirthday(
 ): Detail<Birthday> | null {
   const candidates = listBirthdayCandidates(note);
   const candidate =
-    candidates.slice(1).find(isContrasted) ?? selectBestCandidate(model, candidates, MIN_SCORE);
+    candidates.slice(1).find((other) => isContrasted(note, other)) ??
+    selectBestCandidate(model, candidates, MIN_SCORE);
   if (!candidate) return null;
   const { day, month } = getDateParts(candidate.occurrence);
-  const year = findBirthYear(note, candidate);
+  const year = findBirthYear(note, candidate, candidate.occurrence);
   const hasValidYear = year !== undefined && validateBirthday({ day, month, year }, recordedOn) === null;
   const cueClauses = note.clauses.filter(
     ({ start, end }) => candidate.cueIndex >= start && candidate.cueIndex < end,

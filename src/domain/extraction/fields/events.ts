@@ -1,7 +1,7 @@
 import { uniqBy } from "es-toolkit";
 
 import { type Detail, listDates, type LocatedDate } from "./detail";
-import type { CalendarDate } from "../../dates/calendarDate";
+import { type CalendarDate, countDaysBetween } from "../../dates/calendarDate";
 import type { Extraction } from "../extraction";
 import { describeClasses } from "../model/clauseFeatures";
 import {
@@ -9,6 +9,7 @@ import {
   describeTagPairs,
   describeWordPairs,
   describeWords,
+  getSizeBand,
   joinTags,
 } from "../model/contextFeatures";
 import { getPhraseVector } from "../model/lexicon";
@@ -28,11 +29,15 @@ import { formatChip, removeDate, removeDiscourseWords, removePersonSubject } fro
 type Event = Extraction["events"][number];
 
 const MAX_WORD_COUNT = 14;
-const MIN_SCORE = -0.3;
+const MIN_SCORE = 0;
 const TITLE_LOOKBACK_COUNT = 3;
 
 function getContentTokens(tokens: readonly Token[]): Token[] {
   return tokens.filter(({ isContent }) => isContent);
+}
+
+function isEventWord({ wordClass }: Token): boolean {
+  return wordClass === "TRAVEL" || wordClass === "MILESTONE";
 }
 
 function getTense(tokens: readonly Token[]): string {
@@ -42,12 +47,18 @@ function getTense(tokens: readonly Token[]): string {
   return verb.word === verb.lemma || /(?:s|ing)$/.test(verb.word) ? "present" : "past";
 }
 
-function describeEventDate(note: Note, { date, tokenIndex, clause }: LocatedDate): Features {
+function describeEventDate(
+  note: Note,
+  { date, tokenIndex, clause }: LocatedDate,
+  recordedOn: CalendarDate,
+): Features {
   const previous = note.clauses[clause.index - 1];
   const following = note.clauses.slice(clause.index + 1, clause.index + 3).flatMap(({ tokens }) => tokens);
   const subject = note.subjects[tokenIndex];
   const content = getContentTokens(clause.tokens);
   const tense = getTense(clause.tokens);
+  const lead = note.tokens.slice(clause.start, tokenIndex);
+  const nearestTense = getTense([...lead].reverse());
   const bareIndicators =
     content.length > 0
       ? []
@@ -64,6 +75,10 @@ function describeEventDate(note: Note, { date, tokenIndex, clause }: LocatedDate
       `tense=${tense}`,
       `tense=${tense} ${subject}`,
       `tense=${tense} ${date.form}`,
+      `nearestTense=${nearestTense} ${tense}`,
+      `distance=${tense} ${getSizeBand(countDaysBetween(recordedOn, date.futureDate))}`,
+      `hasEventWord=${clause.tokens.some(isEventWord)} ${tense} ${subject}`,
+      `isNegatedBefore=${lead.some(({ word }) => NEGATIONS.has(word))} ${lead.some(({ word }) => word === "wait" || word === "until" || word === "till")}`,
       `isNegated=${clause.tokens.some(({ word }) => NEGATIONS.has(word))}`,
       `opening=${joinTags(clause.tokens.slice(0, 3))}`,
       `previousSubject=${previous?.subject} ${getToken(clause.tokens, 0).tag}`,
@@ -91,7 +106,7 @@ export function listEventCandidates(
       ({ date, tokenIndex }) =>
         date.futureDate >= recordedOn && !usedTokens.has(getToken(note.tokens, tokenIndex)),
     )
-    .map((locatedDate) => ({ ...locatedDate, features: describeEventDate(note, locatedDate) }));
+    .map((locatedDate) => ({ ...locatedDate, features: describeEventDate(note, locatedDate, recordedOn) }));
 }
 
 /** Lists the clauses that may say what happens on the date: "She's having surgery, it's on the 9th". */
@@ -119,9 +134,7 @@ export function listTitleCandidates(note: Note, dateClause: Clause): (Candidate 
 export function describeEventKind(titleClause: Clause, dateClause: Clause): Features {
   const tokens =
     titleClause === dateClause ? dateClause.tokens : [...titleClause.tokens, ...dateClause.tokens];
-  const firstEventWord = tokens.find(
-    ({ wordClass, word }) => wordClass === "TRAVEL" || wordClass === "MILESTONE" || word === "to",
-  );
+  const firstEventWord = tokens.find((token) => isEventWord(token) || token.word === "to");
   return {
     indicators: [
       "bias",
@@ -162,13 +175,14 @@ function createEvent(note: Note, { date, clause }: LocatedDate, models: Models):
   return { value: { kind, text, date: date.futureDate }, source, clauses: [titleClause, clause] };
 }
 
-/** True for "her sister flies" and "Tom flies". A pronoun is too uncertain to rule an event out. */
+/** True for "her sister flies", "Ana's sister flies" and "Tom flies". A pronoun is too uncertain to rule an event out. */
 function belongsToThirdParty({ tokens, subjects }: Note, { tokenIndex, clause }: LocatedDate): boolean {
   if (subjects[tokenIndex] !== "thirdParty" || subjects[clause.start - 1] === "thirdParty") return false;
-  return (
-    !clause.tokens.some(({ term }) => term === "she" || term === NAME_WORD) &&
-    tokens.some(({ word }) => word === NAME_WORD)
+  const involvesPerson = clause.tokens.some(
+    ({ term }, index) =>
+      term === "she" || (term === NAME_WORD && getToken(clause.tokens, index + 1).word !== "'s"),
   );
+  return !involvesPerson && tokens.some(({ word }) => word === NAME_WORD);
 }
 
 /** A date among `usedTokens` already belongs to the birthday or to a follow-up. */

@@ -1,9 +1,10 @@
+import { listDescriptions } from "./descriptions";
 import type { Detail } from "./detail";
-import type { Introduction } from "./introduction";
+import { type Introduction, isInformative } from "./introduction";
 import { describeClause } from "../model/clauseFeatures";
 import { computeScore, type LinearModel } from "../model/linearModel";
 import type { Clause, Note } from "../text/splitClauses";
-import { getToken, NAME_WORD, type Token } from "../text/token";
+import { getToken, NAME_WORD, skipTokens, type Token } from "../text/token";
 import { DEPENDENT_OPENERS, FRAGMENT_OPENERS } from "../vocabulary/chipWords";
 import { POSSESSIVES } from "../vocabulary/grammarWords";
 import { formatChip, removeDiscourseWords, removePersonSubject } from "../wording/trimTokens";
@@ -42,7 +43,10 @@ function isRejectedBirthday({ tokens, subject }: Clause): boolean {
 /** A full statement about the person is rarely small talk. */
 function isFullStatement({ tokens }: Clause): boolean {
   const contentCount = tokens.filter(({ isContent }) => isContent).length;
-  return ["she", "her", NAME_WORD].includes(getToken(tokens, 0).term) && contentCount >= 3;
+  const hasNoun = tokens.some(
+    ({ isContent, partOfSpeech }) => isContent && ["NOUN", "PROPN"].includes(partOfSpeech),
+  );
+  return ["she", "her", NAME_WORD].includes(getToken(tokens, 0).term) && contentCount >= (hasNoun ? 2 : 3);
 }
 
 function groupClauses(note: Note, clauses: readonly Clause[]): Clause[][] {
@@ -80,14 +84,39 @@ function listIntroductionFacts(
 interface FactSources {
   note: Note;
   introduction: Introduction | null;
-  /** The clauses that no other field accounts for. */
-  unusedClauses: readonly Clause[];
+  /** The values of the other fields. */
+  details: readonly Detail<unknown>[];
+}
+
+/** Cuts each of `phrases` at the first word that an earlier one or one of `shownDetails` shows. */
+function removeRepeatedWords(
+  phrases: readonly Detail<string>[],
+  shownDetails: readonly Detail<unknown>[],
+): Detail<string>[] {
+  const keptPhrases: Detail<string>[] = [];
+  for (const { source, clauses } of phrases) {
+    const others = [...keptPhrases, ...shownDetails];
+    const end = skipTokens(source, 0, (token) => !others.some((other) => other.source.includes(token)));
+    if (end === source.length || getToken(source, end - 1).isContent)
+      keptPhrases.push(createFact(source.slice(0, end), clauses));
+  }
+  return keptPhrases;
+}
+
+/** False for "Loves it" and "His birthday". */
+function isSelfContained({ source }: Detail<string>): boolean {
+  return (
+    source.some(isInformative) ||
+    (source.some(({ date }) => date) && source.some(({ wordClass }) => wordClass === "BIRTHDAY"))
+  );
 }
 
 export function extractFacts(
-  { note, introduction, unusedClauses }: FactSources,
+  { note, introduction, details }: FactSources,
   model: LinearModel,
 ): Detail<string>[] {
+  const usedClauses = new Set(details.flatMap(({ clauses }) => clauses));
+  const unusedClauses = note.clauses.filter((clause) => !usedClauses.has(clause));
   const isIntroductionUsed = !unusedClauses.some((clause) => clause === introduction?.clauses.at(-1));
   const factClauses = unusedClauses
     .filter((clause) => !introduction?.clauses.includes(clause) || introduction.isNameSubject)
@@ -98,10 +127,14 @@ export function extractFacts(
         isRejectedBirthday(clause) ||
         computeScore(model, describeClause(note, clause)) > MIN_SCORE,
     );
-  return [
+  const clauseFacts = groupClauses(note, factClauses)
+    .filter(([clause]) => !FRAGMENT_OPENERS.has(clause?.tokens[0]?.word ?? ""))
+    .map((clauses) => createClauseFact(note, clauses));
+  const phraseFacts = [
     ...(introduction ? listIntroductionFacts(introduction, isIntroductionUsed) : []),
-    ...groupClauses(note, factClauses)
-      .filter(([clause]) => !FRAGMENT_OPENERS.has(clause?.tokens[0]?.word ?? ""))
-      .map((clauses) => createClauseFact(note, clauses)),
-  ].filter(({ source }) => source.some(({ isContent }) => isContent));
+    ...listDescriptions(note).map(({ tokens, clause }) => createFact(tokens, [clause])),
+  ];
+  return [...removeRepeatedWords(phraseFacts, [...details, ...clauseFacts]), ...clauseFacts].filter(
+    isSelfContained,
+  );
 }

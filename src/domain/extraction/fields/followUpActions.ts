@@ -1,13 +1,13 @@
 import { describeContext, describeTagPairs, describeWords, joinTags } from "../model/contextFeatures";
 import { getWordVector } from "../model/lexicon";
-import type { Candidate, Features } from "../model/linearModel";
+import type { Features } from "../model/linearModel";
 import type { Clause, Note } from "../text/splitClauses";
 import { getToken, isVerb, matchPhraseBefore, NAME_WORD, type Token } from "../text/token";
 import { COMMITMENT_PHRASES, INTENTION_VERBS } from "../vocabulary/chipWords";
 import { ADVERBS, AUXILIARIES, COPULAS, NEGATIONS } from "../vocabulary/grammarWords";
 
 /** A verb and the rest of its clause. */
-export interface Action extends Candidate {
+export interface Action {
   clause: Clause;
   /** The verb's index in `Note.tokens`. */
   start: number;
@@ -56,8 +56,9 @@ function canHoldAction({ tokens }: Clause): boolean {
 
 /** True for the person's own promise, and for a meeting told in the present tense: "today I meet Ana". */
 function isRuledOut(note: Note, clause: Clause, offset: number): boolean {
-  const lead = clause.tokens.slice(0, offset);
-  const followsCommitment = matchPhraseBefore(lead, offset, COMMITMENT_PHRASES) > 0;
+  const lead = clause.tokens.slice(0, offset).filter(({ word }) => !ADVERBS.has(word));
+  if (lead.at(-2)?.word === NAME_WORD && lead.at(-1)?.word === "will" && lead.length === 2) return true;
+  const followsCommitment = matchPhraseBefore(lead, lead.length, COMMITMENT_PHRASES) > 0;
   if (followsCommitment)
     return (
       lead.slice(-3).some(({ term }) => term === "she") &&
@@ -72,8 +73,23 @@ function isRuledOut(note: Note, clause: Clause, offset: number): boolean {
   );
 }
 
-function describeAction(note: Note, clause: Clause, offset: number): Features {
-  const start = clause.start + offset;
+/** A few cheap features that rule out most actions before `describeAction` runs. */
+export function describeActionBriefly({ tokens, subjects }: Note, { start }: Action): Features {
+  const verb = getToken(tokens, start);
+  const previous = getToken(tokens, start - 1);
+  return {
+    indicators: [
+      verb.term,
+      `cluster=${verb.cluster}`,
+      `subject=${subjects[start]} ${previous.tag}`,
+      `left=${getToken(tokens, start - 2).term} ${previous.tag}`,
+      `right=${verb.tag} ${getToken(tokens, start + 1).tag}`,
+    ],
+  };
+}
+
+export function describeAction(note: Note, { clause, start }: Action): Features {
+  const offset = start - clause.start;
   const verb = getToken(clause.tokens, offset);
   const lead = clause.tokens.slice(0, offset).filter(({ word, date }) => !ADVERBS.has(word) && !date);
   const rest = clause.tokens.slice(offset + 1);
@@ -137,6 +153,5 @@ export function listActions(note: Note, clause: Clause): Action[] {
       clause,
       start: clause.start + offset,
       tokens: clause.tokens.slice(offset),
-      features: describeAction(note, clause, offset),
     }));
 }

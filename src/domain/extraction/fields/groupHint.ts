@@ -3,8 +3,9 @@ import { upperFirst } from "es-toolkit";
 import type { Introduction } from "./introduction";
 import { normalizeText } from "../../text/normalizeText";
 import type { Note } from "../text/splitClauses";
-import { getToken, joinTokens, matchPhrase, type Token } from "../text/token";
-import { EVENT_NOUNS, FAMILY_TITLES, GROUP_CUES } from "../vocabulary/groupWords";
+import { getToken, joinTokens, matchPhrase, skipTokens, type Token } from "../text/token";
+import { PREPOSITIONS } from "../vocabulary/grammarWords";
+import { EVENT_NOUNS, FAMILY_TITLES, GROUP_CUES, HOSTED_EVENT_NOUNS } from "../vocabulary/groupWords";
 import { WORD_CLASSES } from "../vocabulary/wordClasses";
 
 interface GroupEvidence {
@@ -61,6 +62,28 @@ function findStandardGroup({ note, introduction, setting }: GroupEvidence): stri
   )?.[0];
 }
 
+/** Finds "Sam's wedding" or "Jo and Ed's housewarming party". */
+function findHostedEvent(setting: readonly Token[]): string | undefined {
+  const possessiveIndex = setting.findIndex(({ word }) => word === "'s");
+  const phraseEnd = skipTokens(
+    setting,
+    possessiveIndex + 1,
+    ({ isContent, word }) => isContent || word === "do",
+  );
+  const nounIndex = setting
+    .slice(0, phraseEnd)
+    .map(({ word }) => HOSTED_EVENT_NOUNS.has(word))
+    .lastIndexOf(true);
+  if (possessiveIndex === -1 || nounIndex < possessiveIndex) return undefined;
+  let start = possessiveIndex;
+  while (getToken(setting, start - 1).isContent || getToken(setting, start - 1).word === "and") start--;
+  if (start === possessiveIndex || !PREPOSITIONS.has(getToken(setting, start - 1).word)) return undefined;
+  const hosts = setting
+    .slice(start, possessiveIndex)
+    .map((token) => (token.isContent ? { ...token, text: upperFirst(token.text) } : token));
+  return joinTokens([...hosts, ...setting.slice(possessiveIndex, nounIndex + 1)]);
+}
+
 /** Finds "Web Summit" by its noun, or "DevDays" by its spelling. */
 function findNamedEvent(setting: readonly Token[]): string | undefined {
   const nounIndex = setting.findIndex(({ word }) => EVENT_NOUNS.has(word));
@@ -76,6 +99,7 @@ export function suggestGroup(evidence: GroupEvidence, groupNames: readonly strin
   const suggestion =
     findMentionedGroup(evidence.note, groupNames) ??
     findStandardGroup(evidence) ??
+    findHostedEvent(evidence.setting) ??
     findNamedEvent(evidence.setting);
   if (suggestion === undefined) return null;
   return groupNames.find((name) => normalizeText(name) === normalizeText(suggestion)) ?? suggestion;

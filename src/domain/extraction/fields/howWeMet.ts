@@ -5,8 +5,15 @@ import { getPhraseVector } from "../model/lexicon";
 import { type Candidate, type LinearModel, selectBestCandidate } from "../model/linearModel";
 import type { Clause, Note } from "../text/splitClauses";
 import { getToken, isVerb, NAME_WORD, skipTokens, type Token } from "../text/token";
-import { ACQUAINTANCE_LEMMAS, FIRST_MEETING_WORDS, SETTING_PREPOSITIONS } from "../vocabulary/chipWords";
+import {
+  ACQUAINTANCE_LEMMAS,
+  FIRST_MEETING_WORDS,
+  REFERRAL_VERBS,
+  SETTING_PREPOSITIONS,
+  SETTING_TERMINATORS,
+} from "../vocabulary/chipWords";
 import { SUBJECT_PRONOUNS } from "../vocabulary/grammarWords";
+import { ROLE_CLASSES } from "../vocabulary/wordClasses";
 import { formatChip, removeDate, removeDiscourseWords } from "../wording/trimTokens";
 
 interface SettingCandidate extends Candidate {
@@ -16,7 +23,7 @@ interface SettingCandidate extends Candidate {
 }
 
 const MAX_WORD_COUNT = 14;
-const MIN_SCORE = -0.9;
+const MIN_SCORE = -1.1;
 const OPENING_LENGTH = 30;
 const OPENING_CLAUSE_COUNT = 7;
 
@@ -24,8 +31,18 @@ function startsSetting({ word, separator }: Token): boolean {
   return SETTING_PREPOSITIONS.has(word) && separator !== "-";
 }
 
+/** Skips the particle of a verb, as in "passed by" and "helped her in with". Returns `tokens.length` without a setting. */
+function findSettingStart(tokens: readonly Token[]): number {
+  const isParticle = (index: number): boolean =>
+    ["with", "to", "at", "for"].includes(getToken(tokens, index + 1).word) ||
+    (getToken(tokens, index).word === "by" &&
+      ["pass", "stop", "come", "drop", "sit"].includes(getToken(tokens, index - 1).lemma));
+  const start = tokens.findIndex((token, index) => startsSetting(token) && !isParticle(index));
+  return start === -1 ? tokens.length : start;
+}
+
 function endsSetting({ word }: Token): boolean {
-  return SUBJECT_PRONOUNS.has(word) || word === "is" || word === "was";
+  return SUBJECT_PRONOUNS.has(word) || SETTING_TERMINATORS.has(word);
 }
 
 /** Cuts "with Lena" or "with this guy Tom" from the end of a setting. */
@@ -36,7 +53,7 @@ function removePerson(tokens: readonly Token[]): readonly Token[] {
   const isPersonWord = ({ isContent, wordClass, word }: Token): boolean =>
     !isContent ||
     wordClass === "HUMAN" ||
-    wordClass === "MEET" ||
+    (wordClass === "MEET" && word !== "meet") ||
     wordClass === "TITLE" ||
     ["called", "named", "name"].includes(word);
   while (end > 0 && isPersonWord(getToken(tokens, end - 1))) end--;
@@ -47,7 +64,7 @@ function findSetting(clauseTokens: readonly Token[]): readonly Token[] {
   const tokens = clauseTokens
     .filter(({ date }) => date && date.form !== "holiday")
     .reduce(removeDate, clauseTokens);
-  const start = skipTokens(tokens, 0, (token) => !startsSetting(token));
+  const start = findSettingStart(tokens);
   const lead = tokens.slice(0, start);
   const isAboutPerson = lead.some(
     (token) => isVerb(token) || token.word === NAME_WORD || token.wordClass !== null,
@@ -66,6 +83,18 @@ function isFirstMeetingCue({ word, wordClass }: Token, index: number): boolean {
   return wordClass === "HUMAN" || FIRST_MEETING_WORDS.has(word) || (word === "called" && index > 1);
 }
 
+/** A stranger is introduced by a description ("a newcomer, Selam"), or given a job or an origin at once. */
+function isDescribedAsStranger(tokens: readonly Token[], nameIndex: number): boolean {
+  const followsDescription =
+    nameIndex > 2 && [",", "is", "'s"].includes(getToken(tokens, nameIndex - 1).word);
+  return (
+    followsDescription ||
+    tokens
+      .slice(0, OPENING_LENGTH)
+      .some(({ wordClass }) => wordClass === "JOB" || wordClass === "NATIONALITY")
+  );
+}
+
 /** Whether the note tells of a first meeting shows in its opening: "met", "new", "a guy called". */
 function describeOpening({ tokens }: Note, nameIndex: number): string[] {
   const opening = tokens.slice(0, OPENING_LENGTH);
@@ -75,6 +104,8 @@ function describeOpening({ tokens }: Note, nameIndex: number): string[] {
   return [
     `beforeName=${nameIndex === -1 ? "none" : getToken(tokens, nameIndex - 1).tag}`,
     `hasFullName=${getToken(tokens, nameIndex).text.includes(" ")}`,
+    `isStranger=${isDescribedAsStranger(tokens, nameIndex)}`,
+    `noteSaysNow=${opening.some(({ word }) => word === "now")}`,
     `noteSaysStill=${tokens.some(({ word }) => word === "still")}`,
     `noteSaysMet=${tokens.some(({ lemma }) => lemma === "meet")}`,
     ...new Set(cues.map(({ wordClass, word }) => `noteOpening=${wordClass ?? word}`)),
@@ -117,6 +148,7 @@ export function listSettingCandidates(note: Note): SettingCandidate[] {
   const nameIndex = note.tokens.findIndex(({ word }) => word === NAME_WORD);
   const openingIndicators = describeOpening(note, nameIndex);
   const isFirstMeeting = nameIndex === -1 || note.tokens.slice(0, nameIndex + 8).some(isFirstMeetingCue);
+  const isStranger = isDescribedAsStranger(note.tokens, nameIndex);
   return note.clauses.filter(canTellOfMeeting).flatMap((clause) => {
     const tokens = findSetting(clause.tokens);
     if (!tokens.some(namesSetting)) return [];
@@ -128,6 +160,8 @@ export function listSettingCandidates(note: Note): SettingCandidate[] {
         ...describeWordPairs("word", clause.tokens),
         ...describeTagPairs("word", clause.tokens),
         ...openingIndicators,
+        `strangerSetting=${isStranger} ${isFirstMeeting} ${startsSetting(getToken(tokens, 0))} ${clause.index === 0}`,
+        `describesPerson=${!startsSetting(getToken(tokens, 0)) && tokens.some(({ wordClass }) => ROLE_CLASSES.includes(wordClass))}`,
         ...describeSetting(tokens, clause, nameIndex, isFirstMeeting),
       ],
       vectors: { ...vectors, setting: getPhraseVector(tokens.filter(({ isContent }) => isContent)) },
@@ -142,6 +176,10 @@ export function extractHowWeMet(note: Note, model: LinearModel): Detail<string> 
   const source = removeDiscourseWords(setting.tokens);
   const first = getToken(source, 0);
   const needsVerb = startsSetting(first) && first.word !== "from";
-  const tokens = needsVerb ? [{ ...first, text: `met ${first.word}` }, ...source.slice(1)] : source;
+  const isReferral =
+    first.word === "by" && setting.clause.tokens.some(({ word }) => REFERRAL_VERBS.has(word));
+  const tokens = needsVerb
+    ? [{ ...first, text: `met ${isReferral ? "through" : first.word}` }, ...source.slice(1)]
+    : source;
   return { value: formatChip(tokens, MAX_WORD_COUNT), source, clauses: [setting.clause] };
 }

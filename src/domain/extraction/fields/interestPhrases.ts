@@ -28,6 +28,7 @@ const CUE_CLASSES: readonly (WordClass | null)[] = [
   "CEASE",
 ];
 const QUANTIFIERS = createWordSet(`lot lots bit loads own all`);
+const MODIFIERS = new Set([...ADVERBS, ...DETERMINERS, ...POSSESSIVES, ...QUANTIFIERS]);
 
 /** True at "of" and "the" in "Lord of the Rings". */
 function isInsideTitle(tokens: readonly Token[], index: number): boolean {
@@ -41,14 +42,11 @@ function isInsideTitle(tokens: readonly Token[], index: number): boolean {
 function isPhraseWord(tokens: readonly Token[], index: number): boolean {
   const token = getToken(tokens, index);
   if (token.separator === "-" || getToken(tokens, index + 1).separator === "-") return true;
-  if (isInsideTitle(tokens, index)) return true;
-  if (token.word.endsWith("days") && WEEKDAYS.has(token.word.slice(0, -1))) return false;
+  if (token.word === "of" || token.word === "the") return isInsideTitle(tokens, index);
   if (token.word === "and") return matchPhrase(tokens, index - 1, COMPOUND_INTERESTS) > 0;
-  if (
-    !token.isContent ||
-    CUE_CLASSES.includes(token.wordClass) ||
-    (token.tag === "ADV" && token.word.endsWith("ly"))
-  )
+  if (!token.isContent) return false;
+  if (token.word.endsWith("days") && WEEKDAYS.has(token.word.slice(0, -1))) return false;
+  if (CUE_CLASSES.includes(token.wordClass) || (token.tag === "ADV" && token.word.endsWith("ly")))
     return false;
   const isGoverningVerb = token.wordClass === "PRACTISE" || LIGHT_VERBS.has(token.lemma);
   return !isGoverningVerb || token.word === "collecting" || (index > 0 && index === tokens.length - 1);
@@ -57,7 +55,7 @@ function isPhraseWord(tokens: readonly Token[], index: number): boolean {
 function isModifier({ word }: Token, index: number, tokens: readonly Token[]): boolean {
   if (PREPOSITIONS.has(word) && getToken(tokens, index - 1).wordClass === "KEEN") return true;
   if (word === "of") return QUANTIFIERS.has(getToken(tokens, index - 1).word);
-  return ADVERBS.has(word) || DETERMINERS.has(word) || POSSESSIVES.has(word) || QUANTIFIERS.has(word);
+  return MODIFIERS.has(word);
 }
 
 function removeModifiers(tokens: readonly Token[]): Token[] {
@@ -68,6 +66,13 @@ export function isListSeparator({ word }: Token): boolean {
   return word === "," || COORDINATORS.has(word);
 }
 
+function isListGap(gap: readonly Token[]): boolean {
+  return (
+    gap.every((token, index) => isListSeparator(token) || isModifier(token, index, gap)) &&
+    gap.some(isListSeparator)
+  );
+}
+
 function createPhrase(
   note: Note,
   clause: Clause,
@@ -75,9 +80,8 @@ function createPhrase(
   previous: Phrase | undefined,
 ): Phrase {
   const first = getToken(note.tokens, start);
-  const gap = removeModifiers(note.tokens.slice(previous?.end ?? start, start));
   const isFiniteVerb = isVerb(first) && !first.word.endsWith("ing");
-  const isListItem = gap.length > 0 && gap.every(isListSeparator) && !isFiniteVerb;
+  const isListItem = !isFiniteVerb && isListGap(note.tokens.slice(previous?.end ?? start, start));
   const frame =
     previous && isListItem ? previous.frame : removeModifiers(note.tokens.slice(clause.start, start));
   return { start, end, clause, tokens: note.tokens.slice(start, end), frame, isListItem };

@@ -11,7 +11,7 @@ import { getToken, isPunctuation, isVerb, joinTokens, type Token } from "../text
 import { NEGATIONS } from "../vocabulary/grammarWords";
 import type { WordClass } from "../vocabulary/wordClasses";
 
-const MIN_PREFILTER_SCORE = -3.7;
+const MIN_PREFILTER_SCORE = -3.2;
 const MIN_SCORE = -0.5;
 const MAX_WORD_COUNT = 6;
 const POSITIVE_CLASSES: readonly (WordClass | null)[] = ["LIKE", "KEEN", "FAN", "PASTIME", "PRACTISE"];

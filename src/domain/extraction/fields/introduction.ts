@@ -2,7 +2,7 @@ import type { Clause, Note } from "../text/splitClauses";
 import { getToken, isVerb, NAME_WORD, type Token } from "../text/token";
 import { NAMING_LINKS, VAGUE_DESCRIPTIONS } from "../vocabulary/chipWords";
 import { ARTICLES, COPULAS, POSSESSIVES } from "../vocabulary/grammarWords";
-import { ROLE_CLASSES } from "../vocabulary/wordClasses";
+import { ROLE_CLASSES, UNINFORMATIVE_CLASSES } from "../vocabulary/wordClasses";
 
 /** Where the note first names the person, split around the name. */
 export interface Introduction {
@@ -31,8 +31,8 @@ function isRoleWord(token: Token): boolean {
   );
 }
 
-function isInformative({ isContent, word, wordClass }: Token): boolean {
-  return isContent && wordClass !== "HUMAN" && !VAGUE_DESCRIPTIONS.has(word);
+export function isInformative({ isContent, word, wordClass }: Token): boolean {
+  return isContent && !UNINFORMATIVE_CLASSES.includes(wordClass) && !VAGUE_DESCRIPTIONS.has(word);
 }
 
 /** `lead` is the words before the name. */

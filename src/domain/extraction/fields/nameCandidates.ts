@@ -9,11 +9,19 @@ import {
   isVerb,
   matchPhrase,
   matchPhraseBefore,
+  skipTokens,
   type Span,
   type Token,
 } from "../text/token";
 import { ARTICLES, PREPOSITIONS } from "../vocabulary/grammarWords";
-import { FUNCTION_WORD_NAMES, NAMING_PHRASES, TRAILING_NAMING_PHRASES } from "../vocabulary/nameWords";
+import {
+  FUNCTION_WORD_NAMES,
+  NAME_PARTICLES,
+  ROLE_NAMING_PHRASES,
+  NAMING_PHRASES,
+  TRAILING_NAMING_PHRASES,
+} from "../vocabulary/nameWords";
+import { ROLE_CLASSES } from "../vocabulary/wordClasses";
 
 type NameCandidate = Candidate & Span;
 
@@ -23,7 +31,12 @@ const OPENING_LENGTH = 70;
 const NAMING_WORDS = ["name", "named", "called"];
 const NAME_KINDS = ["unknown", "name", "PARENT"];
 
+function isInitial({ text }: Token): boolean {
+  return text.length === 2 && text.endsWith(".");
+}
+
 function canBeInName(token: Token): boolean {
+  if (isInitial(token)) return true;
   if (token.isContent) return !token.term.includes("0");
   return token.text.toLowerCase() === "will" || (FUNCTION_WORD_NAMES.has(token.word) && isCapitalized(token));
 }
@@ -53,12 +66,31 @@ function getGrammaticalRole(tokens: readonly Token[], { start, end }: Span): str
   return isVerb(next) || next.word === "'s" ? "subject" : "other";
 }
 
+/** In "Mia's piano teacher", the note may be about the teacher. */
+function describePossession(
+  tokens: readonly Token[],
+  { start, end }: Span,
+  { kinds }: NameEvidence,
+): string[] {
+  if (getToken(tokens, end).word !== "'s") return [];
+  const phraseEnd = skipTokens(tokens, end + 1, (token) => token.isContent && !isVerb(token));
+  const role = tokens.slice(end + 1, phraseEnd).find(({ wordClass }) => ROLE_CLASSES.includes(wordClass));
+  const hasOtherName = kinds.slice(end + 1, phraseEnd + 3).some((kind) => NAME_KINDS.includes(kind));
+  return [
+    `owns=${role?.wordClass} ${start === 0}`,
+    `ownsRole=${role !== undefined} ${hasOtherName}`,
+    `ownsBefore=${role !== undefined} ${getToken(tokens, phraseEnd).tag}`,
+    `ownsAfter=${role !== undefined} ${getToken(tokens, start - 1).tag}`,
+  ];
+}
+
 function describeName(
   tokens: readonly Token[],
   span: Span,
   earlierNameCount: number,
-  { casing, shapes, kinds, isNameForgotten, descriptionIndex }: NameEvidence,
+  evidence: NameEvidence,
 ): Features {
+  const { casing, shapes, kinds, isNameForgotten, descriptionIndex, roleIndex } = evidence;
   const { start, end } = span;
   const first = getToken(tokens, start);
   const last = getToken(tokens, end - 1);
@@ -110,6 +142,13 @@ function describeName(
       `kindAfter=${previous.tag} ${NAME_KINDS.includes(kinds[start] ?? "")}`,
       `isNameForgotten=${isNameForgotten}`,
       `afterDescription=${descriptionIndex !== -1 && descriptionIndex < start - 2} ${previous.tag}`,
+      `afterRole=${roleIndex !== -1 && roleIndex < start - 2} ${role}`,
+      `roleAndEarlierNames=${role} ${Math.min(earlierNameCount, 2)}`,
+      `roleAndKind=${role} ${kinds[start]}`,
+      `roleWhenForgotten=${role} ${isNameForgotten}`,
+      `lastCluster=${end - start > 1 ? last.cluster : "none"}`,
+      `rightCluster=${next.cluster}`,
+      ...describePossession(tokens, span, evidence),
       ...innerIndicators,
       ...describeContext(tokens, span),
     ],
@@ -122,6 +161,10 @@ function describeName(
   };
 }
 
+function isLowercaseVerb(token: Token): boolean {
+  return isVerb(token) && !isCapitalized(token) && token.separator !== "-" && !NAME_PARTICLES.has(token.word);
+}
+
 /** Rejects a span that cuts a hyphenated word, includes a title, or trails off into lowercase. */
 function isWellFormed(
   tokens: readonly Token[],
@@ -131,8 +174,12 @@ function isWellFormed(
   const first = getToken(tokens, start);
   const last = getToken(tokens, end - 1);
   const next = getToken(tokens, end);
-  if ((next.separator === "-" && next.word !== "san") || /^[a-z]$/.test(last.word)) return false;
-  if (first === last || last.separator === "-") return true;
+  if (next.separator === "-" && next.word !== "san") return false;
+  if (/^[a-z]$/.test(last.word)) return first !== last && isInitial(first) && isInitial(last);
+  if (matchPhrase(tokens, end, ROLE_NAMING_PHRASES) > 0) return false;
+  if (first === last) return true;
+  if (last.separator === "-") return last.word !== "san";
+  if (casing === "proper" && tokens.slice(start + 1, end).some(isLowercaseVerb)) return false;
   if (first.wordClass === "TITLE" || (last.wordClass === "HONORIFIC" && !isCapitalized(last))) return false;
   return casing === "proper"
     ? shapes[start] === "lower" || isCapitalized(last)

@@ -1,9 +1,9 @@
 import type { Detail } from "./detail";
-import { formatName } from "./name";
 import { UNKNOWN_CLUSTER } from "../model/lexicon";
 import type { Note } from "../text/splitClauses";
 import { getToken, isCapitalized, matchPhrase, NAME_WORD, type Token } from "../text/token";
 import { MEANS_OF_TRANSPORT, NICKNAME_CUES } from "../vocabulary/nameWords";
+import { formatName } from "../wording/formatName";
 
 function findNicknameToken(tokens: readonly Token[]): Token | undefined {
   for (let index = 0; index < tokens.length; index++) {

@@ -20,6 +20,7 @@ type ModelName =
   | "clauseBreak"
   | "sentenceBreak"
   | "birthday"
+  | "followUpPrefilter"
   | "followUp"
   | "dueDate"
   | "event"

@@ -10,7 +10,8 @@ const LEVELS_PER_UNIT = 24;
 
 export function computeDotProduct(left: Vector, right: Vector): number {
   let sum = 0;
-  for (let index = 0; index < left.length; index++) sum += (left[index] ?? 0) * (right[index] ?? 0);
+  const { length } = left;
+  for (let index = 0; index < length; index++) sum += (left[index] ?? 0) * (right[index] ?? 0);
   return sum;
 }
 

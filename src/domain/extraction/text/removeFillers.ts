@@ -1,9 +1,15 @@
-import { getToken, isPunctuation, matchPhrase, type Token } from "./token";
+import { getToken, isCapitalized, isPunctuation, matchPhrase, type Token } from "./token";
 import { HESITATIONS, PARENTHETICAL_FILLERS } from "../vocabulary/grammarWords";
 
-/** Neither "ER" nor the end of "Soo-ah" is a hesitation. */
-function isHesitation({ word, text, separator }: Token): boolean {
-  return HESITATIONS.has(word) && text !== text.toUpperCase() && separator !== "-";
+/** False for "ER", the end of "Soo-ah" and the start of "Ah Seng". */
+function isHesitation(tokens: readonly Token[], index: number): boolean {
+  const token = getToken(tokens, index);
+  if (!HESITATIONS.has(token.word)) return false;
+  const startsName =
+    isCapitalized(token) &&
+    isCapitalized(getToken(tokens, index + 1)) &&
+    !isPunctuation(getToken(tokens, index - 1));
+  return !startsName && token.text !== token.text.toUpperCase() && token.separator !== "-";
 }
 
 /** Some words repeat grammatically: "give her her keys", "check in in May". */
@@ -15,7 +21,7 @@ function isStutter(token: Token, previous: Token): boolean {
 
 /** Returns the token count of the filler at `index` and of the comma after it, or 0. */
 function measureFiller(tokens: readonly Token[], index: number): number {
-  if (isHesitation(getToken(tokens, index))) return getToken(tokens, index + 1).word === "," ? 2 : 1;
+  if (isHesitation(tokens, index)) return getToken(tokens, index + 1).word === "," ? 2 : 1;
   const length =
     getToken(tokens, index - 1).word === "," ? matchPhrase(tokens, index, PARENTHETICAL_FILLERS) : 0;
   return length > 0 && getToken(tokens, index + length).word === "," ? length + 1 : 0;

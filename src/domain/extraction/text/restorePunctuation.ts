@@ -1,7 +1,8 @@
-import { createSymbolToken, getToken, isPunctuation, isVerb, type Token } from "./token";
+import { createSymbolToken, getToken, isPunctuation, isVerb, matchPhrase, type Token } from "./token";
 import { describeContext, getSizeBand } from "../model/contextFeatures";
 import { getWordVector } from "../model/lexicon";
 import { computeScore, type Features, type Models } from "../model/linearModel";
+import { PLAN_OPENERS } from "../vocabulary/grammarWords";
 
 export type PunctuationModels = Pick<Models, "clauseBreak" | "sentenceBreak">;
 
@@ -49,18 +50,34 @@ export function canBreakBefore(tokens: readonly Token[], index: number): boolean
   return getToken(tokens, index).separator === " " && !isPunctuation(getToken(tokens, index - 1));
 }
 
+/** True at "getting" in "supports chelsea getting married", where a plan follows the object of a liking. */
+function startsPlan(tokens: readonly Token[], index: number): boolean {
+  if (matchPhrase(tokens, index, PLAN_OPENERS) === 0) return false;
+  const isLiking = ({ wordClass, word }: Token): boolean =>
+    wordClass === "LIKE" || wordClass === "PRACTISE" || word === "into";
+  const previous = getToken(tokens, index - 1);
+  return (
+    previous.isContent && !isLiking(previous) && tokens.slice(Math.max(index - 4, 0), index).some(isLiking)
+  );
+}
+
 function lacksPunctuation(tokens: readonly Token[]): boolean {
   return tokens.filter(isPunctuation).length * MAX_TOKENS_PER_MARK < tokens.length;
+}
+
+function predictMark(tokens: readonly Token[], index: number, models: PunctuationModels): "." | "," | null {
+  if (!canBreakBefore(tokens, index)) return null;
+  if (startsPlan(tokens, index)) return ".";
+  const features = describeGap(tokens, index);
+  if (computeScore(models.clauseBreak, features) <= MIN_BREAK_SCORE) return null;
+  return computeScore(models.sentenceBreak, features) > 0 ? "." : ",";
 }
 
 /** Inserts the commas and full stops that some recognizers leave out. */
 export function restorePunctuation(tokens: readonly Token[], models: PunctuationModels): readonly Token[] {
   if (!lacksPunctuation(tokens)) return tokens;
   return tokens.flatMap((token, index) => {
-    if (!canBreakBefore(tokens, index)) return [token];
-    const features = describeGap(tokens, index);
-    if (computeScore(models.clauseBreak, features) <= MIN_BREAK_SCORE) return [token];
-    const mark = computeScore(models.sentenceBreak, features) > 0 ? "." : ",";
-    return [createSymbolToken(mark, mark, token.start, token.start), token];
+    const mark = predictMark(tokens, index, models);
+    return mark ? [createSymbolToken(mark, mark, token.start, token.start), token] : [token];
   });
 }

@@ -1,7 +1,7 @@
 import englishModel from "wink-eng-lite-web-model";
 import createWinkNlp, { type ItsFunction } from "wink-nlp";
 
-const MAX_RUN_LENGTH = 60;
+const LONG_RUN_PATTERN = /(?:^| )[^ ]{61,}/g;
 /** wink-nlp rewrites uninflected words such as "organise", "feed" and "RSVP". */
 const MISLEMMATIZED_PATTERN = /(?:ise|yse|eed|[A-Z]{3})$/;
 
@@ -21,9 +21,7 @@ function simplifyText(text: string): string {
   return text
     .replace(/[^ -~]/g, (character) => (/[\p{L}\p{M}]/u.test(character) ? "e" : " "))
     .replace(/\bi\b/g, "I")
-    .split(" ")
-    .map((run) => (run.length > MAX_RUN_LENGTH ? " ".repeat(run.length) : run))
-    .join(" ");
+    .replace(LONG_RUN_PATTERN, (run) => " ".repeat(run.length));
 }
 
 /** True for a word of wink-nlp's dictionary, which lists most names only with a capital. */

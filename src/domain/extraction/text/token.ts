@@ -86,12 +86,19 @@ export function isVerb({ partOfSpeech }: Token): boolean {
   return partOfSpeech === "VERB" || partOfSpeech === "AUX";
 }
 
+function hasWordsAt(tokens: readonly Token[], index: number, words: readonly string[]): boolean {
+  for (let offset = 0; offset < words.length; offset++) {
+    if (tokens[index + offset]?.word !== words[offset]) return false;
+  }
+  return true;
+}
+
 /** Returns the token count of the longest of `phrases` that starts at `index`, or 0. */
 export function matchPhrase(tokens: readonly Token[], index: number, phrases: PhraseList): number {
-  const match = phrases
-    .get(getToken(tokens, index).word)
-    ?.find((words) => words.every((word, offset) => tokens[index + offset]?.word === word));
-  return match?.length ?? 0;
+  const candidates = phrases.get(tokens[index]?.word ?? "");
+  if (!candidates) return 0;
+  for (const words of candidates) if (hasWordsAt(tokens, index, words)) return words.length;
+  return 0;
 }
 
 /** Returns the index after the run of `phrases` that starts at `index`. */

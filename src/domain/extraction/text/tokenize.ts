@@ -21,14 +21,18 @@ const TOKEN_PATTERN = new RegExp(
   "gu",
 );
 const CLITIC_PATTERN = /(?:n't|'(?:s|ll|m|re|ve|d))$/i;
+const NON_PLAIN_PATTERN = /[^A-Za-z0-9]/;
+const DIGITS_PATTERN = /\d+/g;
 const INFLECTIONS = ["ing", "ed", "s"];
 const GENDERLESS_TERMS = new Map(
   Object.entries({ he: "she", him: "her", his: "her", himself: "herself", an: "a" }),
 );
 
 function normalizeWord(text: string): string {
+  if (FUNCTION_WORDS.has(text)) return text;
   if (text === "&") return "and";
-  const word = /^[A-Za-z]+$/.test(text) ? text.toLowerCase() : normalizeText(text).replace(/'$/, "");
+  if (!NON_PLAIN_PATTERN.test(text)) return text.toLowerCase();
+  const word = normalizeText(text).replace(/'$/, "");
   return CLITIC_EXPANSIONS.get(word) ?? word;
 }
 
@@ -55,7 +59,7 @@ function createWordToken(
   const lemma = analysis.lemma.includes("-") ? word : analysis.lemma;
   const isContent = !FUNCTION_WORDS.has(word);
   const wordClass = isContent ? getWordClass(word, lemma) : null;
-  const term = isContent ? word.replace(/\d+/g, "0") : (GENDERLESS_TERMS.get(word) ?? word);
+  const term = isContent ? word.replace(DIGITS_PATTERN, "0") : (GENDERLESS_TERMS.get(word) ?? word);
   const tag = isContent ? (wordClass ?? getContentTag(word, analysis)) : term;
   const cluster = isContent && term === word ? getWordCluster(word) : term;
   return {

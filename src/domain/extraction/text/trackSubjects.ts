@@ -55,7 +55,7 @@ function readOwnedSubject(tokens: readonly Token[], index: number, owner: Subjec
     return "thirdParty";
   const isRelative =
     head.word === "ex" ||
-    head.wordClass === "HUMAN" ||
+    phrase.slice(0, length).some(({ wordClass }) => wordClass === "HUMAN") ||
     head.wordClass === "TITLE" ||
     (length === 1 &&
       (isCapitalized(head) || head.cluster === UNKNOWN_CLUSTER) &&
@@ -96,7 +96,7 @@ function readNounSubject(tokens: readonly Token[], index: number): Subject | nul
 /** Returns the subject in effect at each token. The note's first gendered pronoun is taken to mean the person. */
 export function trackSubjects(tokens: readonly Token[]): Subject[] {
   const nameIndex = tokens.findIndex(({ word }) => word === NAME_WORD);
-  const firstPronoun = tokens.find((token, index) => index >= nameIndex - 3 && getGender(token) !== null);
+  const firstPronoun = tokens.slice(Math.max(nameIndex - 3, 0)).find(getGender) ?? tokens.find(getGender);
   const personGender = firstPronoun && getGender(firstPronoun);
 
   function readSubject(token: Token, index: number): Subject | null {

@@ -42,9 +42,19 @@ export const BACK_REFERENCE_PHRASES = createPhraseList(`
 export const LIGHT_VERBS = createWordSet(`go get take start try spend join pick begin talk`);
 
 export const ACQUAINTANCE_LEMMAS = createWordSet(`meet introduce know through via together refer match`);
+export const REFERRAL_VERBS = createWordSet(`introduced referred recommended connected`);
 export const FIRST_MEETING_WORDS = createWordSet(`met meet introduced new name named paired`);
 export const SETTING_PREPOSITIONS = createWordSet(`
   at in on through thru via during after before from outside while when by
+`);
+
+/** These end the place of a meeting: "on the train about tomatoes". */
+export const SETTING_TERMINATORS = createWordSet(`is was who about regarding discussing`);
+
+/** Nouns that name a meeting, not the person met. */
+export const ENCOUNTER_NOUNS = createWordSet(`
+  coffee tea lunch dinner breakfast brunch drink drinks pint beer beers chat call talk conversation meeting
+  catch catchup walk day night morning afternoon evening time note update visit session shift
 `);
 
 /** Words between a role and a name: "a plumber by the name of Gus", "our sitter is Maddie". */
@@ -53,11 +63,12 @@ export const NAMING_LINKS = createWordSet(`called named name is was 's by the of
 /** Descriptions before a name that are no fact about the person. */
 export const VAGUE_DESCRIPTIONS = createWordSet(`
   new old nice lovely great cool sweet young little poor dear good famous interesting mr mrs ms mx miss dr
-  sir madam one
+  sir madam one fine mister madame monsieur herr frau senor senora senorita senhor senhora signor signora
+  signore dona doctora tannie tanty oom kyrios kyria abang encik puan khun pak ibu pani shri smt oga kuya
 `);
 
 /** A clause that opens with one of these comments on the clause before it. */
-export const DEPENDENT_OPENERS = createWordSet(`it that who where both not in at on from`);
+export const DEPENDENT_OPENERS = createWordSet(`it that who where both not in at on from whose`);
 
 /** A clause that opens with one of these means nothing without the clause before it. */
 export const FRAGMENT_OPENERS = createWordSet(`which with without since for like if when`);

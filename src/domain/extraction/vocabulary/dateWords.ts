@@ -1,4 +1,4 @@
-import { createWordSet } from "./wordSet";
+import { createPhraseList, createWordSet } from "./wordSet";
 
 /** Numbers the entries of `words` from `firstValue`. Alternative spellings are joined by "/". */
 function numberWords(words: string, firstValue: number, step = 1): [string, number][] {
@@ -39,6 +39,13 @@ export const ORDINALS = new Map([
   ...numberWords(`twentieth thirtieth fortieth fiftieth sixtieth seventieth eightieth ninetieth`, 20, 10),
 ]);
 
+/** Each `Token.term` that can start a number. */
+export const NUMBER_TERMS: ReadonlySet<string> = new Set([
+  ...CARDINALS.keys(),
+  ...ORDINALS.keys(),
+  ...createWordSet(`0 0st 0nd 0rd 0th 0-0 0-0th`),
+]);
+
 export const APPROXIMATE_COUNTS = new Map(Object.entries({ couple: 2, few: 3 }));
 
 export interface Duration {
@@ -71,6 +78,7 @@ export const FIXED_HOLIDAYS = [
   { pattern: "hogmanay", month: 12, day: 31 },
   { pattern: "new year|years 's? day", month: 1, day: 1 },
   { pattern: "st|saint? valentine|valentines 's? day", month: 2, day: 14 },
+  { pattern: "groundhog day", month: 2, day: 2 },
   { pattern: "leap day", month: 2, day: 29 },
   { pattern: "st|saint? patrick|patricks|paddy 's? day", month: 3, day: 17 },
   { pattern: "april fool|fools 's? day?", month: 4, day: 1 },
@@ -94,4 +102,17 @@ export const MODIFIED_NOUNS = createWordSet(`
   time times one floor grade year years day days week month night half round place thing things century
   street avenue row date child baby birthday anniversary party dinner lunch card cards present presents gift
   market tree lights do drinks costume concert fair cake edition attempt try person session class shift
+  music songs carols films movies jumper decorations shopping pudding
+`);
+
+/** Phrases that stand for an earlier date of the note. */
+export const DATE_REFERENCES = createPhraseList(`
+  that day, that morning, that afternoon, that evening, that night, that same day, the same day, same day,
+  the day before, the night before, the evening before, the day after, the morning after, the next day
+`);
+export const REFERENCE_DAY_OFFSETS = new Map(Object.entries({ before: -1, after: 1, next: 1 }));
+
+export const RANGE_LINKS = createWordSet(`to till til until through thru`);
+export const RESCHEDULING_VERBS = createWordSet(`
+  moved changed pushed postponed preponed rescheduled delayed switched shifted brought bumped slipped
 `);

@@ -105,3 +105,9 @@ export const CORRECTION_MARKERS = createWordSet(`
 export const CORRECTION_FILLERS = createWordSet(`
   , . i or on that it 's is was not well oh tell a they to yes yeah the me excuse am her his name
 `);
+
+/** These open a statement of a plan whose subject is left out. */
+export const PLAN_OPENERS = createPhraseList(`
+  getting married, going to, flying to, moving to, moving house, heading to, travelling to, traveling to,
+  off to, having surgery, having a baby, starting a, starting at, graduating, retiring
+`);

@@ -20,3 +20,9 @@ export const EVENT_NOUNS = createWordSet(`
   conference conf con summit expo festival fest meetup hackathon convention congress symposium forum retreat
   bootcamp reunion
 `);
+
+/** Events that take their name from the host. */
+export const HOSTED_EVENT_NOUNS = createWordSet(`
+  wedding party housewarming birthday barbecue bbq dinner brunch picnic potluck shower christening baptism
+  graduation engagement reception launch drinks do
+`);

@@ -32,7 +32,31 @@ export const TYPICAL_NAMES = createWordSet(`
 export const NAMING_PHRASES = createPhraseList(`
   called, named, name, name is, name 's, name was, name of
 `);
+/** The word before one of these is a role: "the postie's name is Glenys". */
+export const ROLE_NAMING_PHRASES = createPhraseList(
+  `'s name is, 's name 's, 's name was, 's called, is called`,
+);
 export const TRAILING_NAMING_PHRASES = createPhraseList(`
   her name is ., his name is ., that 's her name, that 's his name, is her name, is his name, was her name,
   was his name
+`);
+
+const CORRECTION_PHRASES = `
+  sorry, no, wait, i mean, i meant, or rather, scratch that, make that, hang on, actually no, oh no, oh wait,
+  oh sorry, correction, pardon, excuse me, oops
+`;
+export const NAME_CORRECTION_MARKERS = createPhraseList(CORRECTION_PHRASES);
+/** What may stand between a misspoken name and its replacement, besides punctuation. */
+export const NAME_CORRECTION_LINKS = createPhraseList(
+  `${CORRECTION_PHRASES}, actually, it 's, it is, it was`,
+);
+
+/** Places that wink-nlp's dictionary cannot tell from ordinary lowercase words. */
+export const COMMON_PLACES = createWordSet(`
+  africa america asia europe argentina australia austria bangladesh belgium brazil britain canada chile
+  china colombia croatia cuba denmark egypt england finland france germany ghana greece hungary iceland india
+  indonesia iran iraq ireland israel italy jamaica japan kenya korea malaysia mexico morocco nepal netherlands
+  nigeria norway pakistan peru philippines poland portugal romania russia scotland singapore spain sweden
+  switzerland taiwan thailand uganda ukraine vietnam wales alaska arizona california colorado florida hawaii
+  michigan ohio oregon texas berlin boston chicago london paris rome sydney tokyo
 `);

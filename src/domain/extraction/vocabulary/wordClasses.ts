@@ -9,6 +9,8 @@ export const WORD_CLASSES = {
     mum mom mam mummy mommy mammy mama mamma ma dad daddy papa pa pop pops nan nana nanna nani gran granny
     grandma grandpa grandad granddad gramps grampa nonna nonno oma opa abuela abuelo amma appa ammi abba
     baba dadi dada lola lolo bubbe yiayia babcia teta mamaw papaw meemaw
+    vovo halmeoni harabeoji tata babushka dedushka baachan obaachan nainai zayde mormor farmor morfar farfar
+    grammy grandmama abuelita abuelito ouma oupa paati thatha jiddo sitti pappou dziadek
   `),
   RELATIVE: createWordSet(`
     mother father parent sister brother sibling son daughter kid child children wife husband hubby missus
@@ -23,6 +25,8 @@ export const WORD_CLASSES = {
     dona herr frau monsieur madame sheikh barrister oga kuya tanty tante oom doctora signor signora pani
     alhaji alhaja mzee ustad ustadh shri smt pak ibu khun bac zia zio deacon elder bishop tannie agha sahiba
     comadre compadre colonel
+    councillor councilman councilwoman alderman senator mayor judge constable detective lieutenant corporal
+    haji hajji hajja kyrios kyria abang encik puan cikgu datuk senorita senhor senhora maestro monsignor
   `),
   HONORIFIC: createWordSet(`
     bhai bhaiya ji san sahib saab garu bey hanim didi akka chachi chacha abi abla teyze amca hoca usta
@@ -33,7 +37,8 @@ export const WORD_CLASSES = {
     ay aye ach och oi oy yo hey hi wow gosh jeez blimey crikey righto alright lawd god omg phew bro bruh nah
     duw vallahi wallah wallahi yalla yani inshallah mashallah alhamdulillah bueno pues oye vale dios alors
     bon bref voila oui allora dunque ecco ja naja tja nou entao nossa eto ano aigoo aiya aiyo wah arre yaar
-    achha accha haan eish yoh haibo abeg omo sawa
+    achha accha haan eish yoh haibo abeg omo sawa mais che gente
+    oops ope ooh lord lordy y'all ayun naku kia ora howdy cheers
   `),
   ASSOCIATE: createWordSet(`
     friend mate buddy pal colleague coworker boss manager neighbour neighbor roommate flatmate housemate
@@ -52,6 +57,10 @@ export const WORD_CLASSES = {
     carer caterer firefighter technician director founder cofounder owner buyer rep supplier vendor investor
     banker broker inspector caretaker assistant apprentice intern student volunteer worker ceo cto cfo coo
     cio vp hr ops
+    guard lifeguard cashier foreman operator photographer cook steward secretary auditor actuary optician
+    optometrist cardiologist dispatcher courier butcher locksmith glazier scaffolder arborist dietitian
+    psychologist psychiatrist geologist biologist economist illustrator paralegal interpreter coordinator
+    postie postman barback groomer deckhand sparky keeper bassist drummer referee mover
   `),
   NATIONALITY: createWordSet(`
     american australian brazilian british canadian chinese colombian danish dutch egyptian ethiopian
@@ -63,7 +72,9 @@ export const WORD_CLASSES = {
     nepali palestinian peruvian punjabi samoan serbian sicilian sudanese taiwanese tamil tongan ugandan
     venezuelan zimbabwean
   `),
-  PET: createWordSet(`dog cat puppy kitten pup greyhound spaniel beagle terrier labrador`),
+  PET: createWordSet(
+    `dog cat puppy kitten pup greyhound spaniel beagle terrier labrador horse pony parrot rabbit tortoise hamster`,
+  ),
   BIRTHDAY: createWordSet(`birthday birthdays bday born birthdate dob birth`),
   LIKE: createWordSet(`love likes liked enjoy adore prefers fancies digs loves enjoys adores`),
   KEEN: createWordSet(`
@@ -99,7 +110,7 @@ export const WORD_CLASSES = {
   TRAVEL: createWordSet(`
     fly flight travel travelling traveling trip holiday holidays vacation cruise heading headed heads leaves
     leaving sails visiting tour honeymoon pilgrimage safari backpacking depart jetting abroad overseas umrah
-    hajj expedition getaway
+    hajj expedition getaway camino trek roadtrip
   `),
   MILESTONE: createWordSet(`
     wedding marry married marriage nikah engagement anniversary exam examination test finals viva thesis
@@ -108,6 +119,8 @@ export const WORD_CLASSES = {
     move relocate shifting marathon triathlon ironman race ceremony citizenship launch opens opening
     premiere recital exhibition internship residency job closing baptism christening ordination hearing
     trial tournament championship competition starts starting begins joining deploys paternity maternity
+    angiogram colonoscopy mri cataract posting transfers promotion promoted vows adoption discharge emigrate
+    tribunal naturalization inauguration debut final grading inaugural
   `),
   CONTACT: createWordSet(`
     send email text call ring phone message ping whatsapp dm forward share mail post ship courier bring lend
@@ -140,7 +153,10 @@ export const WORD_CLASSES = {
     saxophone fiddle flute improv astronomy genealogy lego houseplant orchid podcast cyclist runner swimmer
     gardener reader gamer foodie birder hiker climber knitter golfer surfer skier sketch paint knit sew bake
     garden surf ski sail swim cycle climb hike sing cook fish dive scuba ballroom fermenting walker
-    birdwatcher rower quilter angler museum
+    birdwatcher rower quilter angler museum snowshoe paraglide paragliding kitesurfing windsurfing orienteering
+    falconry whittling meditate meditating capoeira flamenco samba bocce quilt skateboard longboard
+    powerlifting weightlifting handball lacrosse curling polo burlesque audiobook harp harmonica accordion
+    trumpet clarinet cribbage stargazing geocaching beekeeping cosplay musicals trivia
   `),
 };
 
@@ -154,6 +170,21 @@ export const ROLE_CLASSES: readonly (WordClass | null)[] = [
   "ASSOCIATE",
   "HUMAN",
   "JOB",
+];
+
+/** Words that make no fact by themselves: "guy", "loves it". */
+export const UNINFORMATIVE_CLASSES: readonly (WordClass | null)[] = [
+  "HUMAN",
+  "HONORIFIC",
+  "INTERJECTION",
+  "LIKE",
+  "FAN",
+  "PASTIME",
+  "DISLIKE",
+  "BIRTHDAY",
+  "SAY",
+  "TALK",
+  "MEET",
 ];
 
 const CLASSES_BY_WORD = new Map(

@@ -1,6 +1,6 @@
 import { formatChip } from "./trimTokens";
 import { getToken, isVerb, NAME_WORD, skipTokens, type Token } from "../text/token";
-import { DETERMINERS, POSSESSIVES } from "../vocabulary/grammarWords";
+import { COPULAS, DETERMINERS, POSSESSIVES } from "../vocabulary/grammarWords";
 
 const MAX_WORD_COUNT = 18;
 const PRONOUN_OBJECTS = ["it", "them", "that", "those", "one", "some"];
@@ -21,7 +21,9 @@ export function findPronounObject(action: readonly Token[]): number {
 function findObjectPhrase(tokens: readonly Token[]): readonly Token[] {
   const start = tokens.findIndex(({ word }, index) => {
     const previous = getToken(tokens, index - 1);
-    const followsVerb = isVerb(previous) || ["her", "me", "for", "about", NAME_WORD].includes(previous.term);
+    const followsVerb =
+      (isVerb(previous) && !COPULAS.has(previous.word)) ||
+      ["her", "me", "for", "about", NAME_WORD].includes(previous.term);
     return (
       followsVerb && (POSSESSIVES.has(word) || DETERMINERS.has(word)) && getToken(tokens, index + 1).isContent
     );

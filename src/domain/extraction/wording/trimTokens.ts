@@ -1,9 +1,11 @@
 import { upperFirst } from "es-toolkit";
 
+import { restoreCapitals } from "./restoreCapitals";
 import { readCardinal } from "../dates/readNumbers";
 import {
   getToken,
   isPunctuation,
+  isVerb,
   joinTokens,
   matchPhraseBefore,
   NAME_WORD,
@@ -54,7 +56,8 @@ function findDateStart(tokens: readonly Token[], index: number): number {
 /** Removes `dateToken` with the words that belong to it, as in "is on Friday morning". */
 export function removeDate(tokens: readonly Token[], dateToken: Token): readonly Token[] {
   const index = tokens.indexOf(dateToken);
-  if (index === -1) return tokens;
+  const modifiesNoun = getToken(tokens, index + 1).word === "'s" && getToken(tokens, index + 2).isContent;
+  if (index === -1 || modifiesNoun) return tokens;
   const { word: previousWord } = getToken(tokens, index - 1);
   const hasPreposition =
     DATE_PREPOSITIONS.has(previousWord) &&
@@ -84,12 +87,21 @@ function rewriteAuxiliary(predicate: readonly Token[]): readonly Token[] {
     return [{ ...second, text: "has", word: "has" }, ...predicate.slice(2)];
   if (first.word === "'s" && second.word === "been")
     return [{ ...second, text: "has been" }, ...predicate.slice(2)];
+  if (PRESENT_COPULAS.includes(first.word) && second.word === "not")
+    return [{ ...second, text: "not" }, ...predicate.slice(2)];
   if (first.text === "'d" && second.tag === "VERBed") return predicate.slice(1);
   const isAge = PRESENT_COPULAS.includes(first.word) && readCardinal(predicate, 1)?.end === predicate.length;
   if (isAge) return [{ ...second, text: "aged" }, ...predicate.slice(1)];
   if (PRESENT_COPULAS.includes(first.word))
     return predicate.slice(second.term === "a" && getToken(predicate, 2).isContent ? 2 : 1);
   return first.separator === "" ? [{ ...first, text: first.word }, ...predicate.slice(1)] : predicate;
+}
+
+/** Returns the index of the verb in "Lena from payroll is flying", or else `index`. */
+function skipOrigin(tokens: readonly Token[], index: number): number {
+  if (getToken(tokens, index).word !== "from") return index;
+  const verbIndex = skipTokens(tokens, index + 2, (token) => !isVerb(token) || token.tag === "VERBing");
+  return verbIndex < tokens.length ? verbIndex : index;
 }
 
 /** Turns "she's a night nurse" into "night nurse". A chip is always about the person. */
@@ -104,7 +116,11 @@ export function removePersonSubject(clauseTokens: readonly Token[]): readonly To
   const subjectIndex = hasRoleOnly ? nameIndex : 0;
   if (!PERSON_TERMS.includes(getToken(tokens, subjectIndex).term)) return tokens;
   const predicate = tokens.slice(
-    skipTokens(tokens, subjectIndex + 1, ({ term }) => term === "herself" || term === "she"),
+    skipTokens(
+      tokens,
+      skipOrigin(tokens, subjectIndex + 1),
+      ({ term }) => term === "herself" || term === "she",
+    ),
   );
   if (predicate.length === 0 || getToken(predicate, 0).word === "and") return tokens;
   return rewriteAuxiliary(predicate);
@@ -120,5 +136,5 @@ export function formatChip(tokens: readonly Token[], maxWordCount: number): stri
     )
       end--;
   }
-  return upperFirst(joinTokens(tokens.slice(0, end)));
+  return upperFirst(joinTokens(restoreCapitals(tokens.slice(0, end))));
 }
