@@ -4,8 +4,6 @@ import { type CloudStore, QuotaError } from "@/services/interfaces/cloudStore";
 import type { Environment } from "./environment";
 import { FAKE_CLOUD_LOCATIONS, type FakeCloudFile } from "../../../dev/fakeCloudStore";
 
-export type DriveReplica = ReturnType<typeof createDriveReplica>;
-
 /** One device's copy of the drive. It exchanges files with the server late, and the last upload wins. */
 export function createDriveReplica(environment: Environment) {
   const { random, serverFiles } = environment;
