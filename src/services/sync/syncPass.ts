@@ -7,8 +7,11 @@ import type { CloudSession } from "./cloudSession";
 import { type PassResult, recordFailure } from "./passResult";
 import type { ServiceContext } from "../serviceContext";
 
-/** One batch is one transaction, so this also bounds how long a save waits for the database. */
-const BATCH_SIZE = 250;
+/**
+ * One batch is one transaction, so this bounds how long a save waits for the database. A smaller batch slows a
+ * large first sync: ids are random, so each commit rewrites most pages of every index.
+ */
+const BATCH_SIZE = 1_000;
 const MAX_CONCURRENT_FILE_COUNT = 8;
 
 export interface PassOptions {

@@ -48,13 +48,14 @@ export async function clearVerifiedFiles(db: QueryRunner): Promise<void> {
   await db.delete(verifiedMediaFiles);
 }
 
-/** Returns each listed, local or deleted id whose record file is not verified. */
+/** Returns each listed, local or deleted id whose record file is not verified, in primary key order. */
 export function findUnverifiedRecordIds(db: QueryRunner, listedIds: readonly string[]): Promise<string[]> {
   return selectIds(
     db,
     sql`SELECT DISTINCT id
         FROM (${LOCAL_IDS_QUERY} UNION ALL SELECT value FROM json_each(${JSON.stringify(listedIds)}))
-        WHERE id NOT IN (SELECT id FROM ${verifiedFiles})`,
+        WHERE id NOT IN (SELECT id FROM ${verifiedFiles})
+        ORDER BY id`,
   );
 }
 
