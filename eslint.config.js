@@ -60,6 +60,7 @@ module.exports = defineConfig([
   globalIgnores(["dist", "dev/dist", "ios", "android", "**/.expo", "src/services/database/migrations"]),
   expoConfig,
   {
+    settings: { "import/internal-regex": "^@/" },
     rules: {
       "no-empty": "error",
       "import/order": [
@@ -67,7 +68,6 @@ module.exports = defineConfig([
         {
           alphabetize: { order: "asc", caseInsensitive: true },
           groups: [["builtin", "external"], "internal", ["parent", "sibling", "index"]],
-          pathGroups: [{ pattern: "@/**", group: "internal" }],
           "newlines-between": "always",
         },
       ],

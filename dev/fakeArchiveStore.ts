@@ -1,5 +1,6 @@
-import type { ArchiveStore } from "@/services/interfaces/archiveStore";
 import { sumBy } from "es-toolkit";
+
+import type { ArchiveStore } from "@/services/interfaces/archiveStore";
 
 import type { FakeFileStore } from "./fakeFileStore";
 

@@ -1,6 +1,6 @@
-import type { Contact, ContactSource } from "@/services/interfaces/contactSource";
 import { delay } from "es-toolkit";
 
+import type { Contact, ContactSource } from "@/services/interfaces/contactSource";
 
 import type { FakePermission } from "./fakePermission";
 

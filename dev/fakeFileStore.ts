@@ -1,5 +1,6 @@
-import type { FileStore } from "@/services/interfaces/fileStore";
 import { fromByteArray } from "base64-js";
+
+import type { FileStore } from "@/services/interfaces/fileStore";
 
 const AVAILABLE_BYTES = 8 * 1024 ** 3;
 

@@ -1,6 +1,7 @@
+import { sortBy } from "es-toolkit";
+
 import type { NotificationResponse, ScheduledNotification, Scheduler } from "@/services/interfaces/scheduler";
 import type { Clock } from "@/services/interfaces/system";
-import { sortBy } from "es-toolkit";
 
 import type { FakePermission } from "./fakePermission";
 

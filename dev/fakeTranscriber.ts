@@ -1,7 +1,8 @@
+import { delay } from "es-toolkit";
+
 import type { TranscriptionFailureReason } from "@/domain/notes/noteDraft";
 import type { FileStore } from "@/services/interfaces/fileStore";
 import { type Transcriber, TranscriptionError } from "@/services/interfaces/transcriber";
-import { delay } from "es-toolkit";
 
 import type { FakePermission } from "./fakePermission";
 import { FAKE_AUDIO_HEADER } from "./fakeRecorder";

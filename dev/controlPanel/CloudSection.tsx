@@ -1,6 +1,7 @@
-import { formatCount } from "@/domain/text/formatText";
 import { findKey } from "es-toolkit";
 import type { ReactElement } from "react";
+
+import { formatCount } from "@/domain/text/formatText";
 
 import { Section, type SectionProps, Select } from "./controls";
 import { FAKE_CLOUD_LOCATIONS, type FakeCloudMode } from "../fakeCloudStore";

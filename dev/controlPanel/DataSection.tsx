@@ -1,5 +1,6 @@
-import { completeOnboarding } from "@/services/settings/onboarding";
 import { type ReactElement, useState } from "react";
+
+import { completeOnboarding } from "@/services/settings/onboarding";
 
 import { configureFake, Section, type SectionProps, Toggle } from "./controls";
 import { restartWithFailingDatabase, statementFaults } from "../preview/databaseFaults";

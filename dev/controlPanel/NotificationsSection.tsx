@@ -1,6 +1,7 @@
-import type { ScheduledNotification } from "@/services/interfaces/scheduler";
 import { format } from "date-fns/format";
 import type { ReactElement } from "react";
+
+import type { ScheduledNotification } from "@/services/interfaces/scheduler";
 
 import { Section, type SectionProps } from "./controls";
 

@@ -1,7 +1,8 @@
-import type { DateTimePickerProps } from "@/components/ui/dateTimePicker";
-import { toCalendarDate, toLocalInstant } from "@/domain/dates/calendarDate";
 import { format } from "date-fns/format";
 import type { ReactElement } from "react";
+
+import type { DateTimePickerProps } from "@/components/ui/dateTimePicker";
+import { toCalendarDate, toLocalInstant } from "@/domain/dates/calendarDate";
 
 /** The browser's own date and time inputs, in place of the phone's picker. */
 export function BrowserDateTimePicker({

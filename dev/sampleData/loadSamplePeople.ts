@@ -1,3 +1,6 @@
+import { subDays } from "date-fns/subDays";
+import { range, round } from "es-toolkit";
+
 import {
   addCalendarDays,
   type CalendarDate,
@@ -14,8 +17,6 @@ import { insertPerson } from "@/services/people/personWrites";
 import type { RecordTransaction } from "@/services/records/recordTransaction";
 import { writeRecords } from "@/services/records/writeRecords";
 import type { ServiceContext } from "@/services/serviceContext";
-import { subDays } from "date-fns/subDays";
-import { range, round } from "es-toolkit";
 
 import type { SamplePerson } from "./samplePeople";
 import { encodeFakeAudio, simulateSpeechLevel } from "../fakeRecorder";

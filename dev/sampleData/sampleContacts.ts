@@ -1,5 +1,6 @@
-import type { Contact } from "@/services/interfaces/contactSource";
 import { range } from "es-toolkit";
+
+import type { Contact } from "@/services/interfaces/contactSource";
 
 const SAMPLE_FIELDS: (Partial<Contact> & { name: string })[] = [
   { name: "Alex Kim", birthday: { day: 2, month: 5, year: 1990 } },
