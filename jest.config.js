@@ -28,7 +28,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  // With an empty cache, the first screen test also compiles every route and library.
+  testTimeout: 300_000,
   projects: [
     {
       displayName: "node",
